@@ -15,6 +15,8 @@ export type StorageBehavior = (typeof STORAGE_BEHAVIORS)[number];
 /** Android's CursorWindow size. Enforced for iOS too, since a backup moves between platforms. */
 export const MAX_ROW_SIZE_BYTES = 2 * 1024 * 1024;
 
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
 type Operation = 'keyList' | 'read' | 'write';
 
 const FAILING_BEHAVIORS: Record<Operation, StorageBehavior[]> = {
@@ -48,6 +50,10 @@ function assertKeyCount(keys: string[]): void {
 }
 
 function assertRowSize(key: string, value: string): void {
+  // Encoding every short value would dominate the storage benchmarks.
+  if (value.length * MAX_BYTES_PER_CODE_UNIT <= MAX_ROW_SIZE_BYTES) {
+    return;
+  }
   const sizeBytes = getByteLength(value);
   if (sizeBytes > MAX_ROW_SIZE_BYTES) {
     throw new RangeError(`sizeBytes=${sizeBytes} of key=${key} exceeds ${MAX_ROW_SIZE_BYTES}`);
