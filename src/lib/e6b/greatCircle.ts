@@ -1,4 +1,3 @@
-import { geoDistance } from 'd3-geo';
 import { convertDegreesToRadians, convertRadiansToDegrees, normalizeBearingDeg } from './angles';
 import type { Coordinates } from './coordinates';
 
@@ -6,14 +5,29 @@ import type { Coordinates } from './coordinates';
 export const NM_PER_DEGREE = 60;
 
 /** About 2 m. Points this close to identical or antipodal define no single great circle. */
-const MIN_SEPARATION_NM = 0.001;
+const MIN_SEPARATION_RAD = 3e-7;
 
+/** Returns the unit vector from the earth's centre to `to`, in the local axes of `from`. */
+function getLocalVector(
+  from: Coordinates,
+  to: Coordinates,
+): { east: number; north: number; up: number } {
+  const fromLatitudeRad = convertDegreesToRadians(from.latitudeDeg);
+  const toLatitudeRad = convertDegreesToRadians(to.latitudeDeg);
+  const longitudeDifferenceRad = convertDegreesToRadians(to.longitudeDeg - from.longitudeDeg);
+  const polar = Math.sin(toLatitudeRad);
+  const equatorial = Math.cos(toLatitudeRad) * Math.cos(longitudeDifferenceRad);
+  return {
+    east: Math.cos(toLatitudeRad) * Math.sin(longitudeDifferenceRad),
+    north: Math.cos(fromLatitudeRad) * polar - Math.sin(fromLatitudeRad) * equatorial,
+    up: Math.sin(fromLatitudeRad) * polar + Math.cos(fromLatitudeRad) * equatorial,
+  };
+}
+
+/** The atan2 form is accurate at every distance, the antipode included. */
 export function getDistanceNm(from: Coordinates, to: Coordinates): number {
-  const centralAngleRad = geoDistance(
-    [from.longitudeDeg, from.latitudeDeg],
-    [to.longitudeDeg, to.latitudeDeg],
-  );
-  return convertRadiansToDegrees(centralAngleRad) * NM_PER_DEGREE;
+  const { east, north, up } = getLocalVector(from, to);
+  return convertRadiansToDegrees(Math.atan2(Math.hypot(east, north), up)) * NM_PER_DEGREE;
 }
 
 /**
@@ -21,17 +35,8 @@ export function getDistanceNm(from: Coordinates, to: Coordinates): number {
  * or when `from` is a pole.
  */
 export function getInitialBearingDeg(from: Coordinates, to: Coordinates): number | null {
-  const fromLatitudeRad = convertDegreesToRadians(from.latitudeDeg);
-  const toLatitudeRad = convertDegreesToRadians(to.latitudeDeg);
-  const longitudeDifferenceRad = convertDegreesToRadians(to.longitudeDeg - from.longitudeDeg);
-  const east = Math.cos(toLatitudeRad) * Math.sin(longitudeDifferenceRad);
-  const north =
-    Math.cos(fromLatitudeRad) * Math.sin(toLatitudeRad) -
-    Math.sin(fromLatitudeRad) * Math.cos(toLatitudeRad) * Math.cos(longitudeDifferenceRad);
-
-  // The length of (east, north) is the sine of the central angle, which vanishes at 0° and 180°.
-  const separationNm = convertRadiansToDegrees(Math.hypot(east, north)) * NM_PER_DEGREE;
-  if (separationNm < MIN_SEPARATION_NM || Math.abs(from.latitudeDeg) === 90) {
+  const { east, north } = getLocalVector(from, to);
+  if (Math.hypot(east, north) < MIN_SEPARATION_RAD || Math.abs(from.latitudeDeg) === 90) {
     return null;
   }
   return normalizeBearingDeg(convertRadiansToDegrees(Math.atan2(east, north)));
