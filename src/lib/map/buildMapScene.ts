@@ -1,0 +1,80 @@
+import { partition } from 'es-toolkit';
+import { buildBaseMap, type BaseMap } from './buildBaseMap';
+import { buildGraticulePath } from './buildGraticulePath';
+import { getScaleBar, type ScaleBar } from './getScaleBar';
+import { layOutLabels, type LabeledPlace } from './layOutLabels';
+import type { MapData } from './mapData';
+import { buildSymbolPath } from './placeSymbols';
+import { getWorldFrame, type MapView } from './projection';
+import { ROUTE_SAMPLE_SPACING_PT, type ScreenRoute } from './projectRoute';
+import { createSquare, getDrawingBounds, type Rectangle } from './screenGeometry';
+import { selectPlaces } from './selectPlaces';
+
+export interface MapSceneInput {
+  mapData: MapData;
+  /** Its viewport must be within the limits of clampViewport. */
+  view: MapView;
+  /** How far to draw beyond each side of the view, for a pan to reveal. */
+  overscanPt?: number;
+  /** Areas to keep free of places: buttons, the scale bar, route markers and their labels. */
+  reservedRectangles?: Rectangle[];
+  /** A line that labels must not cross. */
+  route?: ScreenRoute;
+}
+
+/** Everything that one redraw needs. All but baseMap is in view coordinates. */
+export interface MapScene {
+  view: MapView;
+  /** The area drawn: the view and its overscan. */
+  bounds: Rectangle;
+  baseMap: BaseMap;
+  graticulePath: string;
+  towns: LabeledPlace[];
+  airfields: LabeledPlace[];
+  /** To be filled. */
+  townSymbolPath: string;
+  /** To be stroked. */
+  airfieldSymbolPath: string;
+  scaleBar: ScaleBar;
+}
+
+export function buildMapScene({
+  mapData,
+  view,
+  overscanPt = 0,
+  reservedRectangles = [],
+  route,
+}: MapSceneInput): MapScene {
+  const { viewport, size } = view;
+  const geometryLevel = mapData.geometryLevels
+    .filter(level => level.minZoom <= viewport.zoom)
+    .at(-1);
+  if (geometryLevel === undefined) {
+    throw new RangeError(`No geometry level covers zoom=${viewport.zoom}`);
+  }
+
+  const frame = getWorldFrame(view);
+  const bounds = getDrawingBounds(size, overscanPt);
+  const places = mapData.placeLevels
+    .filter(level => level.minZoom <= viewport.zoom)
+    .flatMap(level => selectPlaces(level, frame, bounds));
+  const routeRectangles = (route?.samples ?? []).map(sample =>
+    createSquare(sample, ROUTE_SAMPLE_SPACING_PT / 2),
+  );
+  const [towns, airfields] = partition(
+    layOutLabels({ places, size, reservedRectangles, routeRectangles }),
+    place => place.kind === 'town',
+  );
+
+  return {
+    view,
+    bounds,
+    baseMap: buildBaseMap(geometryLevel, frame, bounds),
+    graticulePath: buildGraticulePath(frame, bounds),
+    towns,
+    airfields,
+    townSymbolPath: buildSymbolPath(towns.filter(town => town.hasSymbol)),
+    airfieldSymbolPath: buildSymbolPath(airfields),
+    scaleBar: getScaleBar(viewport),
+  };
+}

@@ -1,0 +1,21 @@
+import { minBy } from 'es-toolkit';
+import type { Coordinates } from '../e6b/coordinates';
+import type { MapScene } from './buildMapScene';
+import { unprojectFromScreen } from './projection';
+import { createSquare, getDistancePt, hasOverlap, type Point } from './screenGeometry';
+
+/** Half of the 44 pt touch target. */
+const HIT_RADIUS_PT = 22;
+
+export interface Airfield extends Coordinates {
+  /** The identifier, or the name of an airfield that has none. */
+  name: string;
+}
+
+/** Returns the drawn airfield whose label contains point, else the nearest symbol within reach. */
+export function findAirfieldAt({ airfields, view }: MapScene, point: Point): Airfield | null {
+  const labelHit = airfields.find(place => hasOverlap(place.labelBounds, createSquare(point, 0)));
+  const symbolHits = airfields.filter(place => getDistancePt(place, point) <= HIT_RADIUS_PT);
+  const hit = labelHit ?? minBy(symbolHits, place => getDistancePt(place, point));
+  return hit ? { name: hit.name, ...unprojectFromScreen(view, hit) } : null;
+}

@@ -1,0 +1,105 @@
+import { partition } from 'es-toolkit';
+import { TEXT_PRESETS } from '../theme/typography';
+import { CollisionIndex } from './CollisionIndex';
+import { estimateTextWidthPt } from './estimateTextWidth';
+import { SYMBOL_RADIUS_PT } from './placeSymbols';
+import { createSquare, type Point, type Rectangle, type Size } from './screenGeometry';
+import type { Place } from './selectPlaces';
+
+const { fontSize: FONT_SIZE_PT, lineHeight: LINE_HEIGHT_PT } = TEXT_PRESETS.tick;
+const BASELINE_OFFSET_PT = 11;
+const LABEL_PADDING_PT = 2;
+/** The distances to try between a symbol and its label. */
+const GAPS_PT = [0.5];
+/** Wider gaps clear a route or another symbol that lies on the place. */
+const OBSTRUCTED_GAPS_PT = [0.5, 5, 11];
+
+export interface LabeledPlace extends Place {
+  /** False for a town whose dot would overlap an airfield's symbol. */
+  hasSymbol: boolean;
+  /** The start of the text's baseline. */
+  labelOrigin: Point;
+  labelBounds: Rectangle;
+}
+
+interface LabelLayoutInput {
+  /** Most important first. */
+  places: Place[];
+  size: Size;
+  /** Kept free of symbols and labels. */
+  reservedRectangles: Rectangle[];
+  /** Kept free of labels only, so that an airfield under the route stays visible. */
+  routeRectangles: Rectangle[];
+}
+
+/** Returns the label positions in order of preference: right, left, above, below. */
+function listLabelBounds({ x, y, kind, name }: Place, gapPt: number): Rectangle[] {
+  const width = estimateTextWidthPt(name, FONT_SIZE_PT) + 2 * LABEL_PADDING_PT;
+  const height = LINE_HEIGHT_PT;
+  const offset = SYMBOL_RADIUS_PT[kind] + gapPt;
+  return [
+    { x: x + offset, y: y - height / 2, width, height },
+    { x: x - offset - width, y: y - height / 2, width, height },
+    { x: x - width / 2, y: y - offset - height, width, height },
+    { x: x - width / 2, y: y + offset, width, height },
+  ];
+}
+
+function isInsideView({ x, y, width, height }: Rectangle, size: Size): boolean {
+  return x >= 0 && y >= 0 && x + width <= size.width && y + height <= size.height;
+}
+
+function getSymbolBounds(place: Place): Rectangle {
+  return createSquare(place, SYMBOL_RADIUS_PT[place.kind]);
+}
+
+/** Adds the symbols that fit to occupied, airfields before towns, and returns their places. */
+function reserveSymbols(places: Place[], occupied: CollisionIndex): Set<Place> {
+  const [towns, airfields] = partition(places, place => place.kind === 'town');
+  const placesWithSymbol = new Set<Place>();
+  for (const place of [...airfields, ...towns]) {
+    const symbolBounds = getSymbolBounds(place);
+    if (!occupied.hasCollision(symbolBounds)) {
+      occupied.addRectangle(symbolBounds);
+      placesWithSymbol.add(place);
+    }
+  }
+  return placesWithSymbol;
+}
+
+/** Returns the places for which there is room, each with a label that overlaps nothing. */
+export function layOutLabels({
+  places,
+  size,
+  reservedRectangles,
+  routeRectangles,
+}: LabelLayoutInput): LabeledPlace[] {
+  const route = new CollisionIndex(routeRectangles);
+  const occupied = new CollisionIndex(reservedRectangles);
+  const uncoveredPlaces = places.filter(place => !occupied.hasCollision(getSymbolBounds(place)));
+  // Symbols go first because a label has other positions to try and a symbol has none.
+  const placesWithSymbol = reserveSymbols(uncoveredPlaces, occupied);
+
+  const labeledPlaces: LabeledPlace[] = [];
+  for (const place of uncoveredPlaces) {
+    const hasSymbol = placesWithSymbol.has(place);
+    if (!hasSymbol && place.kind !== 'town') {
+      continue;
+    }
+    const isObstructed = !hasSymbol || route.hasCollision(getSymbolBounds(place));
+    const isInOverscan = !isInsideView(createSquare(place, 0), size);
+    const labelBounds = (isObstructed ? OBSTRUCTED_GAPS_PT : GAPS_PT)
+      .flatMap(gapPt => listLabelBounds(place, gapPt))
+      .filter(bounds => isInOverscan || isInsideView(bounds, size))
+      .find(bounds => !occupied.hasCollision(bounds) && !route.hasCollision(bounds));
+    if (labelBounds) {
+      occupied.addRectangle(labelBounds);
+      const labelOrigin = {
+        x: labelBounds.x + LABEL_PADDING_PT,
+        y: labelBounds.y + BASELINE_OFFSET_PT,
+      };
+      labeledPlaces.push({ ...place, hasSymbol, labelOrigin, labelBounds });
+    }
+  }
+  return labeledPlaces;
+}
