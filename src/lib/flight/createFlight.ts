@@ -1,0 +1,39 @@
+import { v4 as createId } from 'uuid';
+import { PILOT_STATION } from '../aircraft/stations';
+import { FLIGHT_DEFAULTS, type Flight } from '../records/flight';
+import type { Pilot } from '../records/settings';
+import { getCalendarDate } from '../units/calendarDate';
+import { updateStationLoad } from '../weightBalance/loadedStations';
+import { getDefaultFlightName, getNextFlightName } from './flightName';
+
+function createDraftFields(now: Date) {
+  return {
+    id: createId(),
+    date: getCalendarDate(now),
+    status: 'draft',
+    checkedHelicopterUpdatedAt: null,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+  } satisfies Partial<Flight>;
+}
+
+export function createFlight(helicopterId: string, pilot: Pilot | null, now: Date): Flight {
+  return {
+    ...FLIGHT_DEFAULTS,
+    ...createDraftFields(now),
+    name: getDefaultFlightName(now),
+    helicopterId,
+    stations: pilot ? updateStationLoad([], PILOT_STATION, pilot) : [],
+  };
+}
+
+/** Returns a draft dated now. The conditions of another day must be confirmed again. */
+export function copyFlight(source: Flight, now: Date): Flight {
+  const draftFields = createDraftFields(now);
+  return {
+    ...source,
+    ...draftFields,
+    name: getNextFlightName(source.name, now),
+    hasConfirmedConditions: source.hasConfirmedConditions && source.date === draftFields.date,
+  };
+}

@@ -1,0 +1,27 @@
+import type { Flight, FlightStatus } from '../records/flight';
+import type { Helicopter } from '../records/helicopter';
+import { evaluateFlight } from './evaluateFlight';
+import { getLegVariationDeg } from './evaluateLeg';
+
+/** A check holds only for the helicopter data that it ran on; after a change the flight is a draft. */
+export function getFlightStatus(helicopter: Helicopter | undefined, flight: Flight): FlightStatus {
+  const isCheckOutdated =
+    flight.status === 'checked' && flight.checkedHelicopterUpdatedAt !== helicopter?.updatedAt;
+  return isCheckOutdated ? 'draft' : flight.status;
+}
+
+/** Returns flight with the status that the check gives it, and with its leg's results filled in. */
+export function checkFlight(helicopter: Helicopter, flight: Flight): Flight {
+  const { passesCheck, leg: legEvaluation } = evaluateFlight(helicopter, flight);
+  const { leg, date } = flight;
+  return {
+    ...flight,
+    leg: leg && {
+      ...leg,
+      variationDeg: getLegVariationDeg(leg, date) ?? leg.variationDeg,
+      results: legEvaluation?.kind === 'solved' ? legEvaluation.results : null,
+    },
+    status: passesCheck ? 'checked' : 'draft',
+    checkedHelicopterUpdatedAt: passesCheck ? helicopter.updatedAt : null,
+  };
+}
