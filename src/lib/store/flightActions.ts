@@ -1,0 +1,80 @@
+import { PILOT_STATION } from '../aircraft/stations';
+import { checkFlight } from '../flight/flightStatus';
+import { flightSchema, type Flight } from '../records/flight';
+import type { Pilot } from '../records/settings';
+import { EMPTY_WORKING_COPY } from '../records/workingCopy';
+import { getRecordKey } from '../storage/keys';
+import { writeRecords } from '../storage/writeRecords';
+import type { AppStore } from './appStore';
+import { selectActiveFlight, selectActiveHelicopter, selectHasInvalidEntry } from './selectors';
+import { writeActiveRecords } from './writeActiveRecords';
+
+/** Stores a new flight and makes it and its helicopter active. It discards unsaved edits. */
+export function addFlight(store: AppStore, flight: Flight): Promise<void> {
+  return store.runExclusive(async ({ flightCount }) => {
+    const changes = await writeActiveRecords(store, {
+      helicopterId: flight.helicopterId,
+      flight,
+      otherRecords: { [getRecordKey('flight', flight.id)]: flight },
+    });
+    store.setState({ ...changes, flightCount: flightCount + 1 });
+  });
+}
+
+/** Makes a stored flight and its helicopter active. It discards another flight's unsaved edits. */
+export function activateFlight(store: AppStore, flight: Flight): Promise<void> {
+  return store.runExclusive(async ({ savedFlight }) => {
+    if (savedFlight?.id !== flight.id) {
+      store.setState(
+        await writeActiveRecords(store, { helicopterId: flight.helicopterId, flight }),
+      );
+    }
+  });
+}
+
+function findPilot(flight: Flight): Pilot | null {
+  const load = flight.stations.find(({ stationId }) => stationId === PILOT_STATION.stationId);
+  return load && load.weightKg > 0
+    ? { weightKg: load.weightKg, occupantName: load.occupantName }
+    : null;
+}
+
+export type SaveFlightResult = { kind: 'saved'; flight: Flight } | { kind: 'invalidEntry' };
+
+/** Runs the check and writes the active flight. A sent flight without edits stays as it is. */
+export function saveActiveFlight(store: AppStore): Promise<SaveFlightResult> {
+  return store.runExclusive(async state => {
+    const helicopter = selectActiveHelicopter(state);
+    const editedFlight = selectActiveFlight(state);
+    if (!helicopter || !editedFlight) {
+      throw new Error('saveActiveFlight requires an active flight');
+    }
+    if (selectHasInvalidEntry(state)) {
+      return { kind: 'invalidEntry' };
+    }
+    if (editedFlight.status === 'sent') {
+      return { kind: 'saved', flight: editedFlight };
+    }
+    // Parsing keeps a value that could not be read back from replacing the stored record.
+    const flight = flightSchema.parse({
+      ...checkFlight(helicopter, editedFlight),
+      updatedAt: new Date().toISOString(),
+    });
+    const settings = {
+      ...state.settings,
+      lastPilot: findPilot(flight) ?? state.settings.lastPilot,
+    };
+    await writeRecords(store.storage, {
+      [getRecordKey('flight', flight.id)]: flight,
+      [state.settingsKey]: settings,
+      [state.workingCopyKey]: EMPTY_WORKING_COPY,
+    });
+    store.setState(({ workingCopy }) => ({
+      settings,
+      savedFlight: flight,
+      // An edit made during the write stays unsaved.
+      workingCopy: workingCopy === state.workingCopy ? EMPTY_WORKING_COPY : workingCopy,
+    }));
+    return { kind: 'saved', flight };
+  });
+}
