@@ -19,7 +19,10 @@ export interface FlightEvaluation {
   performance: Performance;
   fuelPlan: FuelPlanResult;
   leg: LegEvaluation | null;
+  /** Every violation and caution. */
   findings: Finding[];
+  /** The findings about weight and balance alone. */
+  loadingFindings: Finding[];
   /** No violation, no result out of chart, and the conditions are confirmed. */
   passesCheck: boolean;
 }
@@ -30,11 +33,22 @@ export function evaluateFlight(helicopter: Helicopter, flight: Flight): FlightEv
   const performance = evaluatePerformance(helicopter, flight, weightBalance);
   const fuelPlan = evaluateFuelPlan(helicopter, flight);
   const leg = flight.leg && evaluateLeg(flight.leg, flight.date, fuelPlan);
-  const findings = checkLoading(helicopter, flight, weightBalance).concat(
+  const loadingFindings = checkLoading(helicopter, flight, weightBalance);
+  const findings = loadingFindings.concat(
     checkHover(performance.results, flight, helicopter.units),
     checkLeg(leg, flight, helicopter.units),
   );
   const isInChart = Object.values(performance.results).every(({ kind }) => kind !== 'outOfChart');
   const passesCheck = flight.hasConfirmedConditions && isInChart && !findings.some(isViolation);
-  return { helicopter, flight, weightBalance, performance, fuelPlan, leg, findings, passesCheck };
+  return {
+    helicopter,
+    flight,
+    weightBalance,
+    performance,
+    fuelPlan,
+    leg,
+    findings,
+    loadingFindings,
+    passesCheck,
+  };
 }

@@ -2,6 +2,7 @@ import type { Flight, FlightStatus } from '../records/flight';
 import type { Helicopter } from '../records/helicopter';
 import { evaluateFlight } from './evaluateFlight';
 import { getLegVariationDeg } from './evaluateLeg';
+import { getLimitNotices, isBlockingCheck } from './limitNotices';
 
 /** A check holds only for the helicopter data that it ran on; after a change the flight is a draft. */
 export function getFlightStatus(helicopter: Helicopter | undefined, flight: Flight): FlightStatus {
@@ -24,4 +25,15 @@ export function checkFlight(helicopter: Helicopter, flight: Flight): Flight {
     status: passesCheck ? 'checked' : 'draft',
     checkedHelicopterUpdatedAt: passesCheck ? helicopter.updatedAt : null,
   };
+}
+
+/** Words the outcome of a save, with the first reason why the check did not pass. */
+export function describeCheckResult(helicopter: Helicopter, savedFlight: Flight): string {
+  if (savedFlight.status === 'sent') {
+    return 'No edits since the manifest was sent';
+  }
+  const blockingNotice = getLimitNotices(evaluateFlight(helicopter, savedFlight)).find(
+    isBlockingCheck,
+  );
+  return blockingNotice ? `Saved as draft. ${blockingNotice.message}` : 'Saved and checked';
 }

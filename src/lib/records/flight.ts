@@ -58,6 +58,7 @@ export const flightSchema = z.object({
 
 export type StationLoad = z.infer<typeof stationLoadSchema>;
 export type Flight = z.infer<typeof flightSchema>;
+export type FlightDetails = Pick<Flight, 'name' | 'date'>;
 export type FlightStatus = Flight['status'];
 export type CruiseMode = Flight['cruiseMode'];
 export type HoverLimitType = Flight['hoverLimitType'];

@@ -1,6 +1,8 @@
 import { PILOT_STATION } from '../aircraft/stations';
+import { copyFlight, createFlight } from '../flight/createFlight';
 import { checkFlight } from '../flight/flightStatus';
-import { flightSchema, type Flight } from '../records/flight';
+import { flightSchema, type Flight, type FlightDetails } from '../records/flight';
+import type { Helicopter } from '../records/helicopter';
 import type { Pilot } from '../records/settings';
 import { EMPTY_WORKING_COPY } from '../records/workingCopy';
 import { getRecordKey } from '../storage/keys';
@@ -21,6 +23,24 @@ export function addFlight(store: AppStore, flight: Flight): Promise<void> {
   });
 }
 
+/** Adds a flight for the active helicopter, with the last pilot on board. */
+export function addNewFlight(store: AppStore): Promise<void> {
+  const { activeHelicopterId, lastPilot } = store.getState().settings;
+  if (activeHelicopterId === null) {
+    throw new Error('addNewFlight requires an active helicopter');
+  }
+  return addFlight(store, createFlight(activeHelicopterId, lastPilot, new Date()));
+}
+
+/** Adds a copy of the active flight as it was last saved. */
+export function duplicateActiveFlight(store: AppStore): Promise<void> {
+  const { savedFlight } = store.getState();
+  if (!savedFlight) {
+    throw new Error('duplicateActiveFlight requires an active flight');
+  }
+  return addFlight(store, copyFlight(savedFlight, new Date()));
+}
+
 /** Makes a stored flight and its helicopter active. It discards another flight's unsaved edits. */
 export function activateFlight(store: AppStore, flight: Flight): Promise<void> {
   return store.runExclusive(async ({ savedFlight }) => {
@@ -32,6 +52,34 @@ export function activateFlight(store: AppStore, flight: Flight): Promise<void> {
   });
 }
 
+/** Renames or redates a stored flight. Like any edit, a change returns it to draft. */
+export function updateFlightDetails(
+  store: AppStore,
+  storedFlight: Flight,
+  details: FlightDetails,
+): Promise<void> {
+  return store.runExclusive(async state => {
+    if (details.name === storedFlight.name && details.date === storedFlight.date) {
+      return;
+    }
+    const flight: Flight = {
+      ...storedFlight,
+      ...details,
+      status: 'draft',
+      updatedAt: new Date().toISOString(),
+    };
+    await writeRecords(store.storage, { [getRecordKey('flight', flight.id)]: flight });
+    if (state.savedFlight?.id === flight.id) {
+      store.setState(({ workingCopy }) => ({
+        savedFlight: flight,
+        workingCopy: workingCopy.flight
+          ? { ...workingCopy, flight: { ...workingCopy.flight, ...details } }
+          : workingCopy,
+      }));
+    }
+  });
+}
+
 function findPilot(flight: Flight): Pilot | null {
   const load = flight.stations.find(({ stationId }) => stationId === PILOT_STATION.stationId);
   return load && load.weightKg > 0
@@ -39,7 +87,8 @@ function findPilot(flight: Flight): Pilot | null {
     : null;
 }
 
-export type SaveFlightResult = { kind: 'saved'; flight: Flight } | { kind: 'invalidEntry' };
+export type SaveFlightResult =
+  { kind: 'saved'; helicopter: Helicopter; flight: Flight } | { kind: 'invalidEntry' };
 
 /** Runs the check and writes the active flight. A sent flight without edits stays as it is. */
 export function saveActiveFlight(store: AppStore): Promise<SaveFlightResult> {
@@ -53,7 +102,7 @@ export function saveActiveFlight(store: AppStore): Promise<SaveFlightResult> {
       return { kind: 'invalidEntry' };
     }
     if (editedFlight.status === 'sent') {
-      return { kind: 'saved', flight: editedFlight };
+      return { kind: 'saved', helicopter, flight: editedFlight };
     }
     // Parsing keeps a value that could not be read back from replacing the stored record.
     const flight = flightSchema.parse({
@@ -75,6 +124,6 @@ export function saveActiveFlight(store: AppStore): Promise<SaveFlightResult> {
       // An edit made during the write stays unsaved.
       workingCopy: workingCopy === state.workingCopy ? EMPTY_WORKING_COPY : workingCopy,
     }));
-    return { kind: 'saved', flight };
+    return { kind: 'saved', helicopter, flight };
   });
 }

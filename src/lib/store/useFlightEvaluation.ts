@@ -1,5 +1,10 @@
 import { createContext, useContext, useMemo } from 'react';
 import { evaluateFlight, type FlightEvaluation } from '../flight/evaluateFlight';
+import {
+  summarizeInvalidEntries,
+  summarizeLimits,
+  type LimitSummary,
+} from '../flight/limitSummary';
 import { selectActiveFlight, selectActiveHelicopter } from './selectors';
 import { useAppState } from './useAppStore';
 
@@ -22,4 +27,10 @@ export function useFlightEvaluation(): FlightEvaluation {
     throw new Error('useFlightEvaluation was called outside a flight screen');
   }
   return evaluation;
+}
+
+/** An invalid entry replaces the verdict, because evaluation still holds that field's last value. */
+export function useLimitSummary(evaluation: FlightEvaluation): LimitSummary {
+  const invalidEntries = useAppState(state => state.workingCopy.invalidEntries);
+  return summarizeInvalidEntries(invalidEntries) ?? summarizeLimits(evaluation);
 }

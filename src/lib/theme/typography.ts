@@ -14,8 +14,13 @@ export const TEXT_PRESETS = {
   label: { fontFamily: FONT_FAMILY.medium, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: FONT_FAMILY.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONT_FAMILY.medium, fontSize: 13, lineHeight: 18 },
+  // No lineHeight: nested in a larger value, it would replace that value's line height.
+  unit: { fontFamily: FONT_FAMILY.medium, fontSize: 13 },
   tick: { fontFamily: FONT_FAMILY.regular, fontSize: 11, lineHeight: 14 },
   tickStrong: { fontFamily: FONT_FAMILY.medium, fontSize: 11, lineHeight: 14 },
 } as const;
 
 export type TextPreset = keyof typeof TEXT_PRESETS;
+
+/** Text follows the system's size up to 200%, which the layouts are designed for. */
+export const MAX_FONT_SCALE = 2;

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import type { Range } from '../records/ranges';
 import type { DisplayUnit } from './displayUnits';
 import { formatNumber, MINUS_SIGN } from './format';
-import { parseNumber, type AmbiguousMark } from './parseNumber';
+import { parseNumber, splitSign, type AmbiguousMark } from './parseNumber';
 import { isAbove, isBelow, roundToDecimals, type Rounding } from './rounding';
 
 /** The rules of one kind of number field. */
@@ -43,7 +43,8 @@ function describeRange({ unit, range, maxDecimalCount }: NumberFormat): string {
 
 /** Parses text in the format's unit, converts it to base units and validates the range. */
 export function parseNumberInput(text: string, format: NumberFormat): NumberInput {
-  if (text.trim() === '') {
+  // A side is a button, not typed text, so a field with only a side is empty.
+  if ((format.sideLabels ? splitSign(text).magnitudeText : text.trim()) === '') {
     return format.emptyValue === undefined
       ? { text, message: 'Enter a number' }
       : format.emptyValue;

@@ -1,0 +1,48 @@
+import { compact } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../lib/theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface LinkRowProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  caption?: string;
+  valueText?: string;
+}
+
+/** A row of a RowGroup that opens a screen or a dialog. */
+export function LinkRow({ label, onPress, icon, caption, valueText }: LinkRowProps) {
+  return (
+    <Touchable
+      aria-label={compact([label, caption, valueText]).join(', ')}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {icon && <Icon name={icon} color="primary" />}
+      <View style={styles.labels}>
+        <AppText preset="label">{label}</AppText>
+        {caption !== undefined && (
+          <AppText preset="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        )}
+      </View>
+      {valueText !== undefined && <AppText color="textSecondary">{valueText}</AppText>}
+      <Icon name="chevron-right" color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 52,
+    paddingVertical: SPACING.sm,
+  },
+  labels: { flex: 1 },
+});

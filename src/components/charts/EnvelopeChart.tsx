@@ -1,0 +1,109 @@
+import Svg, { Circle, Line, Path } from 'react-native-svg';
+import { describeEnvelopeChart, type EnvelopeChartData } from '../../lib/charts/envelopeChartData';
+import {
+  createEnvelopeGeometry,
+  POINT_LABEL_FONT_SIZE,
+  type EnvelopeGeometry,
+  type EnvelopeMarker,
+  type SeriesGeometry,
+} from '../../lib/charts/envelopeGeometry';
+import type { ColorToken } from '../../lib/theme/colors';
+import { useColors } from '../../lib/theme/ColorsContext';
+import { ChartFrame } from './ChartFrame';
+import { ChartGrid } from './ChartGrid';
+import { ChartLabel } from './ChartLabel';
+
+const MARKER_RADII = { takeoff: 5, landing: 4.5, zeroFuel: 2 };
+
+/** Zero fuel outside the envelope is a caution, because no flight is planned to reach it. */
+function getMarkerColor({ isInside, fuelState }: EnvelopeMarker): ColorToken {
+  if (isInside) {
+    return 'primary';
+  }
+  return fuelState === 'zeroFuel' ? 'warning' : 'error';
+}
+
+function FuelPath({ series: { markers, burnPath, reservePath } }: { series: SeriesGeometry }) {
+  const colors = useColors();
+  const stroke = markers.some(marker => getMarkerColor(marker) === 'error')
+    ? colors.error
+    : colors.primary;
+  return (
+    <>
+      <Path d={reservePath} stroke={stroke} strokeWidth={1.5} strokeDasharray="3 3" fill="none" />
+      <Path d={burnPath} stroke={stroke} strokeWidth={2} fill="none" />
+      {[...markers].reverse().map(marker => (
+        <Circle
+          key={marker.fuelState}
+          cx={marker.x}
+          cy={marker.y}
+          r={MARKER_RADII[marker.fuelState]}
+          fill={colors[marker.fuelState === 'landing' ? 'surface' : getMarkerColor(marker)]}
+          stroke={colors[getMarkerColor(marker)]}
+          strokeWidth={2}
+        />
+      ))}
+    </>
+  );
+}
+
+function EnvelopeDrawing({ geometry }: { geometry: EnvelopeGeometry }) {
+  const colors = useColors();
+  const { plot, xTicks, yTicks, series, markerLabels } = geometry;
+  return (
+    <Svg {...plot.size}>
+      <ChartGrid plot={plot} xTicks={xTicks} yTicks={yTicks} />
+      {series.map(({ kind, outlinePath }) => (
+        <Path
+          key={kind}
+          d={outlinePath}
+          fill={colors.primary}
+          fillOpacity={kind === 'attached' ? 0.04 : 0.09}
+          stroke={colors.text}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+          strokeDasharray={kind === 'attached' ? '5 4' : undefined}
+        />
+      ))}
+      {series.map(({ kind, limitLabel }) => (
+        <ChartLabel key={kind} {...limitLabel.center} text={limitLabel.text} haloColor="surface" />
+      ))}
+      {markerLabels.map(
+        ({ text, anchor, leaderEnd }) =>
+          leaderEnd && (
+            <Line
+              key={text}
+              x1={anchor.x}
+              y1={anchor.y}
+              x2={leaderEnd.x}
+              y2={leaderEnd.y}
+              stroke={colors.textSecondary}
+              strokeWidth={0.75}
+            />
+          ),
+      )}
+      {series.map(entry => (
+        <FuelPath key={entry.kind} series={entry} />
+      ))}
+      {markerLabels.map(({ text, anchor, center }) => (
+        <ChartLabel
+          key={text}
+          {...center}
+          text={text}
+          color={getMarkerColor(anchor)}
+          fontSize={POINT_LABEL_FONT_SIZE}
+          isStrong={anchor.fuelState !== 'zeroFuel'}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+/** Weight against longitudinal CG, with the path from take-off through landing to zero fuel. */
+export function EnvelopeChart({ data, height }: { data: EnvelopeChartData; height: number }) {
+  return (
+    <ChartFrame summary={describeEnvelopeChart(data)} height={height}>
+      {size => <EnvelopeDrawing geometry={createEnvelopeGeometry(data, size)} />}
+    </ChartFrame>
+  );
+}

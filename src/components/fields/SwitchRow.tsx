@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { SPACING } from '../../lib/theme/metrics';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+interface SwitchRowProps {
+  label: string;
+  caption?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the control; the Switch only shows its state. */
+export function SwitchRow({ label, caption, value, onChange }: SwitchRowProps) {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={caption}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={styles.labels}>
+        <AppText preset="label">{label}</AppText>
+        {caption !== undefined && (
+          <AppText preset="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        )}
+      </View>
+      <View aria-hidden style={styles.indicator}>
+        <Switch value={value} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 52,
+    paddingVertical: SPACING.sm,
+  },
+  labels: { flex: 1 },
+  indicator: { pointerEvents: 'none' },
+});

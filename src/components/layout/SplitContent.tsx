@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../lib/theme/metrics';
+import { ScrollContent } from './ScrollContent';
+import { useLayoutClass } from './useLayoutClass';
+
+interface SplitContentProps {
+  leading: ReactNode;
+  trailing: ReactNode;
+}
+
+/** Two columns that scroll separately on a wide screen, and one column otherwise. */
+export function SplitContent({ leading, trailing }: SplitContentProps) {
+  const { isWide } = useLayoutClass();
+  if (!isWide) {
+    return (
+      <ScrollContent>
+        {leading}
+        {trailing}
+      </ScrollContent>
+    );
+  }
+  return (
+    <View style={styles.columns}>
+      <ScrollContent contentStyle={styles.leading}>{leading}</ScrollContent>
+      <ScrollContent contentStyle={styles.trailing}>{trailing}</ScrollContent>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  leading: { paddingRight: SPACING.sm },
+  trailing: { paddingLeft: SPACING.sm },
+});
