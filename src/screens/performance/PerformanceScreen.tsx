@@ -1,0 +1,6 @@
+import { LimitSummaryBanner } from '../../components/status/LimitSummaryBanner';
+import { useFlightEvaluation, useLimitSummary } from '../../lib/store/useFlightEvaluation';
+
+export function PerformanceScreen() {
+  return <LimitSummaryBanner summary={useLimitSummary(useFlightEvaluation())} />;
+}
