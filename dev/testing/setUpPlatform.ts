@@ -1,6 +1,10 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
 setUpTests();
 configure({ asyncUtilTimeout: 10000 });
 

@@ -1,0 +1,21 @@
+import { buildSampleFleet } from '../../dev/samples/sampleFleet';
+import { captureState } from '../support/captureState';
+import { getButton, openPreview } from '../support/preview';
+
+captureState('launch-loading', page => openPreview(page, null, { storage: 'hang' }));
+
+captureState('launch-storage-unreadable', page => openPreview(page, null, { storage: 'fail' }));
+
+captureState('launch-records-unreadable', async page => {
+  await openPreview(page, {
+    ...buildSampleFleet(1),
+    rawEntries: { 'helicopter:truncated': '{"sch' },
+  });
+  await getButton(page, /could not be read/).click();
+});
+
+captureState('disclaimer-first-launch', page => openPreview(page, null));
+
+captureState('disclaimer-after-update', page =>
+  openPreview(page, { settings: { disclaimerAcceptedVersion: '0.9.0' } }),
+);
