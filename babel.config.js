@@ -2,4 +2,6 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // zod uses `export * as`, which the preset does not transform. The worklets plugin must be last.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  // Jest runs CommonJS, where the import() of the map data is not available.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

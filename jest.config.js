@@ -20,6 +20,7 @@ const nodeProject = {
   displayName: 'node',
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: ['/services/native/'],
+  transform: { '\\.(m?js|ts)$': 'babel-jest' },
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpNode.ts'],
 };
 
