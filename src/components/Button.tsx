@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorToken } from '../lib/theme/colors';
 import { useColors } from '../lib/theme/ColorsContext';
 import { RADIUS, SPACING } from '../lib/theme/metrics';
@@ -10,6 +10,8 @@ export type ButtonVariant = 'primary' | 'tonal' | 'text' | 'destructive';
 
 export interface ButtonProps {
   label: string;
+  /** A second, smaller line, such as the reason why the button is disabled. */
+  caption?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   /** large is for a screen's main actions. */
@@ -33,6 +35,7 @@ const APPEARANCES: Record<ButtonVariant | 'disabled', { content: ColorToken; fil
 
 export function Button({
   label,
+  caption,
   onPress,
   variant = 'tonal',
   size = 'regular',
@@ -47,6 +50,7 @@ export function Button({
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      accessibilityHint={caption}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
@@ -59,9 +63,16 @@ export function Button({
     >
       {isBusy && <ActivityIndicator size="small" color={colors[content]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={content} />}
-      <AppText preset="label" color={content} style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText preset="label" color={content} style={styles.text}>
+          {label}
+        </AppText>
+        {caption !== undefined && (
+          <AppText preset="tick" color={content} style={styles.text}>
+            {caption}
+          </AppText>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -77,5 +88,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   large: { minHeight: 52 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  texts: { flexShrink: 1 },
+  text: { textAlign: 'center' },
 });

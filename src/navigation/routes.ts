@@ -6,7 +6,8 @@ export type RootStackParamList = {
   Helicopters: undefined;
   /** Without helicopterId, it creates a helicopter. */
   HelicopterEdit: { helicopterId?: string };
-  Flights: undefined;
+  /** With helicopterId, it lists only that helicopter's flights. */
+  Flights: { helicopterId: string } | undefined;
   Loading: undefined;
   Performance: undefined;
   E6B: undefined;

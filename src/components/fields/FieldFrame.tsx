@@ -12,6 +12,8 @@ export interface FieldLayoutProps {
   layout?: 'stacked' | 'row';
   /** Replaces the label's text in the row layout. label remains the accessible name. */
   labelView?: ReactNode;
+  /** The control's width in the row layout. */
+  controlWidth?: number;
   /** Shown below the control while there is no error or caution. */
   hint?: string;
   caution?: string | null;
@@ -44,6 +46,7 @@ export function FieldFrame({
   label,
   layout = 'stacked',
   labelView,
+  controlWidth = 124,
   hint,
   caution,
   error,
@@ -76,7 +79,7 @@ export function FieldFrame({
           <View style={!isLargeText && styles.rowLabel}>
             {labelView ?? <AppText preset="label">{label}</AppText>}
           </View>
-          <View style={!isLargeText && styles.rowControl}>{children}</View>
+          <View style={!isLargeText && { width: controlWidth }}>{children}</View>
         </View>
       ) : (
         <>
@@ -97,5 +100,4 @@ const styles = StyleSheet.create({
   rowPadding: { paddingVertical: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   rowLabel: { flex: 1 },
-  rowControl: { width: 124 },
 });

@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useState } from 'react';
 import type { InputInstance } from './BaseInput';
 
 export interface FieldSequenceProps {
@@ -7,17 +8,18 @@ export interface FieldSequenceProps {
 }
 
 export interface FieldSequence {
+  fieldIds: readonly string[];
   focusField(fieldId: string): void;
   /** Returns the props to spread on the TextField or NumberField of fieldId. */
   getFieldProps(fieldId: string): FieldSequenceProps;
 }
 
-/** Links the fields in fieldIds, in order, with the keyboard's Next key. The last one has Done. */
-export function useFieldSequence(fieldIds: readonly string[]): FieldSequence {
-  const inputsRef = useRef(new Map<string, InputInstance | null>());
-
+function createFieldSequence(
+  fieldIds: readonly string[],
+  inputs: Map<string, InputInstance | null>,
+): FieldSequence {
   function focusField(fieldId: string): void {
-    inputsRef.current.get(fieldId)?.focus();
+    inputs.get(fieldId)?.focus();
   }
 
   function getFieldProps(fieldId: string): FieldSequenceProps {
@@ -25,11 +27,24 @@ export function useFieldSequence(fieldIds: readonly string[]): FieldSequence {
     const nextFieldId = index === -1 ? undefined : fieldIds[index + 1];
     return {
       inputRef: input => {
-        inputsRef.current.set(fieldId, input);
+        inputs.set(fieldId, input);
       },
       onNext: nextFieldId === undefined ? undefined : () => focusField(nextFieldId),
     };
   }
 
-  return { focusField, getFieldProps };
+  return { fieldIds, focusField, getFieldProps };
+}
+
+/**
+ * Links the fields in fieldIds, in order, with the keyboard's Next key. The last one has Done.
+ * Returns the same object while the ids are equal, so that memoized rows can take it as a prop.
+ */
+export function useFieldSequence(fieldIds: readonly string[]): FieldSequence {
+  const [inputs] = useState(() => new Map<string, InputInstance | null>());
+  const [sequence, setSequence] = useState(() => createFieldSequence(fieldIds, inputs));
+  if (!isEqual(fieldIds, sequence.fieldIds)) {
+    setSequence(createFieldSequence(fieldIds, inputs));
+  }
+  return sequence;
 }

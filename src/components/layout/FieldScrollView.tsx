@@ -62,6 +62,7 @@ export function FieldScrollView({
       contentContainerStyle={styles.grow}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
+      onContentSizeChange={revealFocusedField}
       onScroll={event => {
         viewportRef.current.offsetY = event.nativeEvent.contentOffset.y;
       }}

@@ -30,6 +30,8 @@ const COLLISION_COSTS = { outsideBounds: 100, box: 10, line: 1 };
 export interface LabelRequest {
   text: string;
   anchor: Point;
+  /** Defaults to the estimated size of text. */
+  size?: Size;
 }
 
 export interface LabelPosition {
@@ -38,7 +40,7 @@ export interface LabelPosition {
   leaderEnd: Point | null;
 }
 
-interface LabelConstraints {
+export interface LabelConstraints {
   fontSize: number;
   bounds: Box;
   /** Lines that labels should not cross. */
@@ -50,8 +52,8 @@ export function estimateTextSize(text: string, fontSize: number): Size {
   return { width: text.length * fontSize * CHARACTER_WIDTH_RATIO, height: fontSize + 2 };
 }
 
-function listCandidates({ text, anchor }: LabelRequest, fontSize: number) {
-  const size = estimateTextSize(text, fontSize);
+function listCandidates(label: LabelRequest, fontSize: number) {
+  const { anchor, size = estimateTextSize(label.text, fontSize) } = label;
   return GAPS.flatMap((gap, gapIndex) =>
     DIRECTIONS.map(direction => {
       const center = {

@@ -1,6 +1,7 @@
 import { findOgeCeiling, type CeilingReading } from '../performance/ogeCeiling';
+import { traceOgeChartWeight } from '../performance/ogeChartWeight';
 import type { OutOfChart } from '../performance/outOfChart';
-import type { ChartValue } from '../performance/readChart';
+import type { ChartValue, TracedReading } from '../performance/readChart';
 import type { Flight } from '../records/flight';
 import type { Helicopter } from '../records/helicopter';
 import type { HoverResult } from './evaluateHover';
@@ -8,6 +9,8 @@ import { getMarginStatus, MARGIN_THRESHOLDS, type LimitStatus } from './limitSta
 
 /** value is the OGE ceiling as a pressure altitude in ft. */
 export interface Ceiling extends ChartValue {
+  /** The OGE chart, read at the ceiling. */
+  chartWeight: TracedReading;
   /** value minus the flight's pressure altitude. */
   marginFt: number;
   status: LimitStatus;
@@ -45,5 +48,10 @@ export function evaluateCeiling({
     reading.kind === 'lowerBound'
       ? 'within'
       : getMarginStatus(marginFt, MARGIN_THRESHOLDS.ceilingFt);
-  return { kind: reading.kind, value: reading.value, marginFt, status };
+  const chartWeight = traceOgeChartWeight({
+    airIntake: helicopter.airIntake,
+    oatC: flight.oatC,
+    pressureAltitudeFt: reading.value,
+  });
+  return { kind: reading.kind, value: reading.value, chartWeight, marginFt, status };
 }

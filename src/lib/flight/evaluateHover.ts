@@ -58,12 +58,29 @@ function createHoverLimit({
   };
 }
 
+export type HoverWeights = Pick<HoverLimit, 'weightKg' | 'maxGrossWeightKg'>;
+
+/** Returns the weights of each hover check. Unlike its result, they are defined out of chart too. */
+export function getHoverWeights({
+  internal,
+  attached,
+  takeoffWeightKg,
+}: WeightBalance): Record<HoverLimitType, HoverWeights> {
+  return {
+    ige: { weightKg: internal.takeoff.weightKg, maxGrossWeightKg: internal.envelope.maxWeightKg },
+    oge: {
+      weightKg: takeoffWeightKg,
+      maxGrossWeightKg: (attached ?? internal).envelope.maxWeightKg,
+    },
+  };
+}
+
 export function evaluateHover(
   helicopter: Helicopter,
   flight: Flight,
   weightBalance: WeightBalance,
 ): Record<HoverLimitType, HoverResult> {
-  const { internal, attached, takeoffWeightKg } = weightBalance;
+  const weights = getHoverWeights(weightBalance);
   const { pressureAltitudeFt, oatC } = flight;
   const query = { airIntake: helicopter.airIntake, pressureAltitudeFt, oatC };
   const corrections = getHoverCorrections(helicopter, flight);
@@ -73,20 +90,10 @@ export function evaluateHover(
     ige:
       igeReading.kind === 'outOfChart'
         ? igeReading
-        : createHoverLimit({
-            chartWeight: igeReading,
-            corrections,
-            maxGrossWeightKg: internal.envelope.maxWeightKg,
-            weightKg: internal.takeoff.weightKg,
-          }),
+        : createHoverLimit({ chartWeight: igeReading, corrections, ...weights.ige }),
     oge:
       ogeReading.kind === 'outOfChart'
         ? ogeReading
-        : createHoverLimit({
-            chartWeight: ogeReading,
-            corrections,
-            maxGrossWeightKg: (attached ?? internal).envelope.maxWeightKg,
-            weightKg: takeoffWeightKg,
-          }),
+        : createHoverLimit({ chartWeight: ogeReading, corrections, ...weights.oge }),
   };
 }

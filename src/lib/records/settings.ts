@@ -22,6 +22,9 @@ export const settingsSchema = z.object({
   activeFlightId: idSchema.nullable(),
   /** The pilot of the last saved flight, with whom a new flight starts. */
   lastPilot: pilotSchema.nullable(),
+  /** The measures in which Loading takes the take-off fuel and the burn. */
+  fuelMeasure: z.enum(['weight', 'volume', 'percent']),
+  burnMeasure: z.enum(['weight', 'volume', 'minutes']),
   mapViewport: mapViewportSchema.nullable(),
   hasRequestedLocationPermission: z.boolean(),
 });
@@ -39,6 +42,8 @@ export const DEFAULT_SETTINGS: Settings = {
   activeHelicopterId: null,
   activeFlightId: null,
   lastPilot: null,
+  fuelMeasure: 'weight',
+  burnMeasure: 'weight',
   mapViewport: null,
   hasRequestedLocationPermission: false,
 };

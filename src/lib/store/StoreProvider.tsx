@@ -2,13 +2,16 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState as AppLifecycle } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { createAppStore } from './appStore';
+import { createFlightCache } from './flightCache';
+import { FlightCacheContext } from './FlightCacheContext';
 import { launchApp } from './launchActions';
 import { StoreContext } from './useAppStore';
 import { startWorkingCopyWriter } from './workingCopyWriter';
 
 export function StoreProvider({ children }: PropsWithChildren) {
   const { storage } = useServices();
-  const [store] = useState(() => createAppStore(storage));
+  const [flightCache] = useState(() => createFlightCache(storage));
+  const [store] = useState(() => createAppStore(flightCache.storage));
 
   useEffect(() => {
     launchApp(store);
@@ -24,5 +27,9 @@ export function StoreProvider({ children }: PropsWithChildren) {
     };
   }, [store]);
 
-  return <StoreContext value={store}>{children}</StoreContext>;
+  return (
+    <StoreContext value={store}>
+      <FlightCacheContext value={flightCache}>{children}</FlightCacheContext>
+    </StoreContext>
+  );
 }

@@ -1,7 +1,7 @@
 import { addFuel, type LoadProfile } from './loadProfile';
 import { evaluateLoadState, getCgExcess, type CgLimitName } from './loadState';
 
-const FUEL_RESOLUTION_KG = 0.05;
+export const FUEL_RESOLUTION_KG = 0.05;
 
 export interface EnvelopeExit {
   limit: CgLimitName;

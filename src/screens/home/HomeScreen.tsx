@@ -10,6 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { LinkRow } from '../../components/LinkRow';
 import { RowGroup } from '../../components/RowGroup';
+import { UnreadableRecordsNotice } from '../../components/UnreadableRecordsNotice';
 import { APP_NAME } from '../../lib/appInfo';
 import { addNewFlight, duplicateActiveFlight } from '../../lib/store/flightActions';
 import { selectActiveHelicopter } from '../../lib/store/selectors';
@@ -22,7 +23,6 @@ import { FlightHeading } from './FlightHeading';
 import { FlightTiles } from './FlightTiles';
 import { HelicopterCard } from './HelicopterCard';
 import { HomeNotices } from './HomeNotices';
-import { UnreadableRecordsNotice } from './UnreadableRecordsNotice';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const store = useAppStore();

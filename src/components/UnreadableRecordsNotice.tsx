@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Dialog } from '../../components/dialogs/Dialog';
-import { StatusBanner } from '../../components/status/StatusBanner';
-import { Touchable } from '../../components/Touchable';
-import { useAppState } from '../../lib/store/useAppStore';
-import { formatCount } from '../../lib/units/format';
+import { Dialog } from './dialogs/Dialog';
+import { StatusBanner } from './status/StatusBanner';
+import { Touchable } from './Touchable';
+import { useAppState } from '../lib/store/useAppStore';
+import { formatCount } from '../lib/units/format';
 
 export function UnreadableRecordsNotice({ onOpenSettings }: { onOpenSettings: () => void }) {
   const records = useAppState(state => state.unreadableRecords);
