@@ -1,15 +1,15 @@
 import { FUEL_TANK, getCargoHook } from '../aircraft/stations';
-import type { FuelState } from '../charts/envelopeChartData';
+import { FUEL_STATE_LABELS, type FuelState } from '../charts/envelopeChartData';
 import type { FlightEvaluation } from '../flight/evaluateFlight';
 import type { FindingKind } from '../flight/finding';
 import type { Units } from '../records/fieldSchemas';
 import { DISPLAY_UNITS } from '../units/displayUnits';
 import { formatQuantity } from '../units/format';
+import { isAbove } from '../units/rounding';
 import { getTankCapacityKg } from '../weightBalance/fuelTank';
 import { getStationExcessKg, type LoadedStation } from '../weightBalance/loadedStations';
-import type { LoadProfile } from '../weightBalance/loadProfile';
 import { sumMoments, type PointMass } from '../weightBalance/moments';
-import { getStateLabel, type HookState } from './createStateRows';
+import { getLoadCases, type LoadCase } from './loadCases';
 import type { LoadRow } from './manifest';
 import { createLateralMeasurement, createMeasurement } from './measurement';
 
@@ -36,20 +36,17 @@ function createStationLine(station: LoadedStation): LoadLine {
   };
 }
 
-function createTotalLine(
-  profile: LoadProfile,
-  fuelState: FuelState,
-  hookState?: HookState,
-): LoadLine {
-  const { weightKg, cgLongM, cgLatM, weightExcess } = profile[fuelState];
+function createTotalLine(loadCase: LoadCase, fuelState: FuelState): LoadLine {
+  const { profile, labelSuffix, maxWeightKg } = loadCase;
+  const { weightKg, cgLongM, cgLatM } = profile[fuelState];
   return {
-    label: getStateLabel(fuelState, hookState),
+    label: FUEL_STATE_LABELS[fuelState] + labelSuffix,
     isTotal: true,
     weightKg,
     armLongM: cgLongM,
     armLatM: cgLatM,
-    maxWeightKg: fuelState === 'zeroFuel' ? undefined : profile.envelope.maxWeightKg,
-    isExceeded: weightExcess?.limit === 'maxWeight',
+    maxWeightKg: fuelState === 'zeroFuel' ? undefined : maxWeightKg,
+    isExceeded: isAbove(weightKg, maxWeightKg),
   };
 }
 
@@ -75,26 +72,31 @@ function createFuelLines(evaluation: FlightEvaluation): { fuel: LoadLine; burn: 
   };
 }
 
-/** Returns the lines after the zero-fuel total, in the order in which the weight changes. */
+/** Returns the lines from the zero-fuel total on, in the order in which the weight changes. */
 function createFlightLines(evaluation: FlightEvaluation): LoadLine[] {
-  const { internal, attached, hookItem } = evaluation.weightBalance;
+  const { hookItem } = evaluation.weightBalance;
+  const { internal, attached } = getLoadCases(evaluation);
   const { fuel, burn } = createFuelLines(evaluation);
-  if (!attached || !hookItem) {
-    return [fuel, createTotalLine(internal, 'takeoff'), burn, createTotalLine(internal, 'landing')];
-  }
+  const inFlightLines =
+    attached && hookItem
+      ? [
+          {
+            ...hookItem,
+            maxWeightKg: getCargoHook(evaluation.helicopter)?.maxWeightKg,
+            isExceeded: hasFinding(evaluation, 'hookLimit'),
+          },
+          createTotalLine(attached, 'takeoff'),
+          burn,
+          createTotalLine(attached, 'landing'),
+          { ...hookItem, label: 'Hook load released', weightKg: -hookItem.weightKg },
+        ]
+      : [burn];
   return [
+    createTotalLine(internal, 'zeroFuel'),
     fuel,
-    createTotalLine(internal, 'takeoff', 'released'),
-    {
-      ...hookItem,
-      maxWeightKg: getCargoHook(evaluation.helicopter)?.maxWeightKg,
-      isExceeded: hasFinding(evaluation, 'hookLimit'),
-    },
-    createTotalLine(attached, 'takeoff', 'attached'),
-    burn,
-    createTotalLine(attached, 'landing', 'attached'),
-    { ...hookItem, label: 'Hook load released', weightKg: -hookItem.weightKg },
-    createTotalLine(internal, 'landing', 'released'),
+    createTotalLine(internal, 'takeoff'),
+    ...inFlightLines,
+    createTotalLine(internal, 'landing'),
   ];
 }
 
@@ -123,11 +125,10 @@ function createLoadRow(line: LoadLine, units: Units): LoadRow {
 
 /** Returns the moment table, from the empty weight to the landing weight. */
 export function createLoadRows(evaluation: FlightEvaluation): LoadRow[] {
-  const { zeroFuelItems, stations, internal, attached } = evaluation.weightBalance;
+  const { zeroFuelItems, stations } = evaluation.weightBalance;
   const lines: LoadLine[] = [
     ...zeroFuelItems.filter(item => item.source !== 'station'),
     ...stations.filter(station => station.weightKg > 0).map(createStationLine),
-    createTotalLine(internal, 'zeroFuel', attached ? 'released' : undefined),
     ...createFlightLines(evaluation),
   ];
   return lines.map(line => createLoadRow(line, evaluation.helicopter.units));

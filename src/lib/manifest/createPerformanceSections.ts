@@ -44,14 +44,14 @@ function createConditionEntries({ flight, performance }: FlightEvaluation): Entr
 
 function createCorrectionEntries({ helicopter, flight }: FlightEvaluation): Entry[] {
   const describeHoverLoss = (weightKg: number) =>
-    `Hover ${formatWeight(-weightKg, helicopter.units)}`;
+    `hover ${formatWeight(-weightKg, helicopter.units)}`;
   const entries = getActivePenalties(helicopter, flight).map(penalty => ({
     label: penalty.label,
     content: compact([
       penalty.hoverWeightKg > 0 && describeHoverLoss(penalty.hoverWeightKg),
-      `Climb ${formatNumber(-penalty.climbFpm)} ft/min`,
-      `Fuel ${formatSignedNumber(penalty.fuelPercent[flight.cruiseMode])}%`,
-    ]).join(' · '),
+      `climb ${formatNumber(-penalty.climbFpm)} ft/min`,
+      `fuel ${formatSignedNumber(penalty.fuelPercent[flight.cruiseMode])}%`,
+    ]).join(', '),
   }));
   if (helicopter.hoverReserveKg > 0) {
     entries.push({ label: 'Hover reserve', content: describeHoverLoss(helicopter.hoverReserveKg) });

@@ -1,6 +1,82 @@
+import { useMemo } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { FlightStatusChip } from '../../components/flight/FlightStatusChip';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { LimitSummaryBanner } from '../../components/status/LimitSummaryBanner';
+import { StatusBanner } from '../../components/status/StatusBanner';
+import { getFlightStatus } from '../../lib/flight/flightStatus';
+import { createManifest } from '../../lib/manifest/createManifest';
+import { getVerdict } from '../../lib/manifest/manifestText';
+import { selectHasInvalidEntry } from '../../lib/store/selectors';
+import { useAppState, useAppStore } from '../../lib/store/useAppStore';
 import { useFlightEvaluation, useLimitSummary } from '../../lib/store/useFlightEvaluation';
+import { editActiveFlight } from '../../lib/store/workingCopyActions';
+import { formatConditions } from '../../lib/units/format';
+import type { ScreenProps } from '../../navigation/routes';
+import { ManifestPreview } from './preview/ManifestPreview';
+import { SendBar } from './SendBar';
+import { SentManifestList } from './SentManifestList';
+import { useSendManifest } from './useSendManifest';
+import { useSentManifests } from './useSentManifests';
 
-export function ManifestScreen() {
-  return <LimitSummaryBanner summary={useLimitSummary(useFlightEvaluation())} />;
+export function ManifestScreen({ navigation }: ScreenProps<'Manifest'>) {
+  const store = useAppStore();
+  const evaluation = useFlightEvaluation();
+  const { helicopter, flight } = evaluation;
+  const summary = useLimitSummary(evaluation);
+  const hasInvalidEntry = useAppState(selectHasInvalidEntry);
+  const manifest = useMemo(() => createManifest(evaluation, new Date()), [evaluation]);
+  const history = useSentManifests(flight.id);
+  const { sendActiveFlight, isSending, dialogs } = useSendManifest(history.reloadHistory);
+
+  if (hasInvalidEntry) {
+    return (
+      <>
+        <LimitSummaryBanner summary={summary} />
+        <ScrollContent>
+          <EmptyState
+            icon="file-document-alert-outline"
+            title="Correct this to see the manifest"
+            message={summary.notices.map(notice => notice.message).join('\n')}
+            actions={[{ label: 'Open Loading', onPress: () => navigation.replace('Loading') }]}
+          />
+        </ScrollContent>
+      </>
+    );
+  }
+
+  const confirmAction = {
+    label: `Confirm ${formatConditions(flight)}`,
+    onPress: () => editActiveFlight(store, { hasConfirmedConditions: true }),
+  };
+  const hasHelicopterChanged =
+    flight.status === 'sent' && flight.checkedHelicopterUpdatedAt !== helicopter.updatedAt;
+  const headline = manifest.isChecked ? summary.headline : getVerdict(manifest);
+
+  return (
+    <>
+      <LimitSummaryBanner summary={{ ...summary, headline }} />
+      <ManifestPreview manifest={manifest}>
+        {hasHelicopterChanged && (
+          <StatusBanner
+            status="unknown"
+            size="compact"
+            isRounded
+            message="The helicopter’s data has changed since the manifest was sent. This preview uses the new data."
+          />
+        )}
+        <SentManifestList
+          history={history}
+          onOpen={manifestKey => navigation.navigate('SentManifest', { manifestKey })}
+        />
+      </ManifestPreview>
+      <SendBar
+        sendAction={{ label: 'Send', isBusy: isSending, onPress: sendActiveFlight }}
+        priorAction={flight.hasConfirmedConditions ? undefined : confirmAction}
+      >
+        <FlightStatusChip status={getFlightStatus(helicopter, flight)} />
+      </SendBar>
+      {dialogs}
+    </>
+  );
 }

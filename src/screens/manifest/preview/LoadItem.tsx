@@ -1,0 +1,39 @@
+import { compact } from 'es-toolkit';
+import { AppText } from '../../../components/AppText';
+import { StatusText } from '../../../components/status/StatusText';
+import type { LoadRow } from '../../../lib/manifest/manifest';
+import { EDITED_ARM_LABEL, formatContent } from '../../../lib/manifest/manifestText';
+import { SplitLine } from './SplitLine';
+
+function WeightLimit({ limit }: { limit: NonNullable<LoadRow['limit']> }) {
+  return limit.isExceeded ? (
+    <StatusText status="exceeded" text={`Over ${limit.max.text}`} />
+  ) : (
+    <AppText preset="caption" color="textSecondary">{`max ${limit.max.text}`}</AppText>
+  );
+}
+
+export function LoadItem({ row }: { row: LoadRow }) {
+  const preset = row.isTotal ? 'value' : 'body';
+  return (
+    <SplitLine
+      leading={
+        <>
+          <AppText preset={preset}>{compact([row.label, row.note]).join(' · ')}</AppText>
+          <AppText preset="caption" color="textSecondary">
+            {`${formatContent(row.armLong)} · ${row.armLat.text} · ${formatContent(row.momentLong)}`}
+          </AppText>
+          {row.hasEditedArms && (
+            <StatusText status="unknown" icon="pencil-outline" text={EDITED_ARM_LABEL} />
+          )}
+        </>
+      }
+      trailing={
+        <>
+          <AppText preset={preset}>{formatContent(row.weight)}</AppText>
+          {row.limit && <WeightLimit limit={row.limit} />}
+        </>
+      }
+    />
+  );
+}
