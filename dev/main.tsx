@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { z } from 'zod';
 import { App } from '../src/App';
 import { createFakeServices, fakeOptionsSchema } from './fakes/createFakeServices';
+import { connectMessageSheets } from './preview/connectMessageSheets';
 import { createPreviewStorage } from './preview/createPreviewStorage';
 import './preview/preview.css';
 import { selectBrowserFile } from './preview/selectBrowserFile';
@@ -21,10 +22,12 @@ const rootElement = document.body.appendChild(
 );
 
 const services = {
-  ...createFakeServices(query),
+  // By default the composer and the share sheet stay open until the user closes them.
+  ...createFakeServices({ mail: 'hang', share: 'hang', ...query }),
   storage: createPreviewStorage({ behavior: query.storage, sampleDayCount: query.sampleDays }),
 };
 services.documentPicker.selectFile = selectBrowserFile;
+connectMessageSheets(services);
 
 if (query.textScale) {
   simulateTextScale(query.textScale);

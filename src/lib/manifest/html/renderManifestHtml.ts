@@ -60,12 +60,12 @@ function renderLoads(manifest: Manifest): Markup {
   `;
 }
 
-function renderStates({ states, envelopeChart }: Manifest): Markup {
+function renderStates(manifest: Manifest): Markup {
   return html`
     <section class="states">
       <h2>${SECTION_TITLES.states}</h2>
       <div class="columns">
-        ${renderStateTable(states)} ${renderEnvelopeSvg(envelopeChart, CHART_SIZE)}
+        ${renderStateTable(manifest)} ${renderEnvelopeSvg(manifest.envelopeChart, CHART_SIZE)}
       </div>
     </section>
   `;
