@@ -6,7 +6,7 @@ import {
   getPressureRatio,
   ISA_SEA_LEVEL_PRESSURE_HPA,
 } from '../../src/lib/performance/atmosphere';
-import type { Comparison } from './comparison';
+import { compareValues, type Comparison } from './comparison';
 
 const QUANTITIES = {
   pressure_altitude_ft: pressureAltitudeFt => pressureAltitudeFt,
@@ -29,10 +29,10 @@ export interface AtmosphereRow {
   tolerance: number;
 }
 
-export function compareAtmosphere(row: AtmosphereRow): Comparison {
+export function compareAtmosphere(row: AtmosphereRow): Comparison[] {
   const pressureAltitudeFt =
     row.pressure_altitude_ft ??
     getPressureAltitudeFt({ elevationFt: row.elevation_ft, qnhHpa: row.qnh_hpa });
   const value = QUANTITIES[row.quantity](pressureAltitudeFt, row.oat_c);
-  return { error: Math.abs(value - row.expected), tolerance: row.tolerance };
+  return compareValues(value, row.expected, row.tolerance);
 }

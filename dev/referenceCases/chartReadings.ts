@@ -5,7 +5,7 @@ import { getOgeChartWeight } from '../../src/lib/performance/ogeChartWeight';
 import { getDensityCorrectedWeightKg, getRateOfClimb } from '../../src/lib/performance/rateOfClimb';
 import type { ChartQuery } from '../../src/lib/performance/readChart';
 import type { AirIntake } from '../../src/lib/records/helicopter';
-import type { Comparison } from './comparison';
+import { compareValues, type Comparison } from './comparison';
 
 interface ChartQuantity {
   tolerance: number;
@@ -43,7 +43,7 @@ export interface ChartReadingRow {
   expected: number;
 }
 
-export function compareChartReading(row: ChartReadingRow): Comparison {
+export function compareChartReading(row: ChartReadingRow): Comparison[] {
   const { tolerance, getReading }: ChartQuantity = QUANTITIES[row.quantity];
   const reading = getReading({
     airIntake: row.air_intake,
@@ -51,8 +51,5 @@ export function compareChartReading(row: ChartReadingRow): Comparison {
     oatC: row.oat_c,
     weightKg: row.weight_kg,
   });
-  return {
-    error: reading.kind === 'value' ? Math.abs(reading.value - row.expected) : Infinity,
-    tolerance,
-  };
+  return compareValues(reading.kind === 'value' ? reading.value : null, row.expected, tolerance);
 }
