@@ -6,6 +6,7 @@ import {
 } from '../weightBalance/calculateWeightBalance';
 import { checkHover } from './checkHover';
 import { checkLeg } from './checkLeg';
+import { checkLegAirspeed } from './checkLegAirspeed';
 import { checkLoading } from './checkLoading';
 import { evaluateFuelPlan, type FuelPlanResult } from './evaluateFuel';
 import { evaluateLeg, type LegEvaluation } from './evaluateLeg';
@@ -37,6 +38,7 @@ export function evaluateFlight(helicopter: Helicopter, flight: Flight): FlightEv
   const findings = loadingFindings.concat(
     checkHover(performance.results, flight, helicopter.units),
     checkLeg(leg, flight, helicopter.units),
+    checkLegAirspeed(flight),
   );
   const isInChart = Object.values(performance.results).every(({ kind }) => kind !== 'outOfChart');
   const passesCheck = flight.hasConfirmedConditions && isInChart && !findings.some(isViolation);

@@ -21,6 +21,7 @@ export type FindingKind =
   | 'ogeHover'
   | 'heatingOn'
   | 'unsolvedLeg'
+  | 'legAboveVne'
   | 'legFuelAboveBurn'
   | 'legFuelAboveFuelOnBoard';
 
