@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { timestampSchema } from '../records/fieldSchemas';
+import { flightSchema } from '../records/flight';
+import { helicopterSchema } from '../records/helicopter';
+import { sentManifestSchema } from '../records/sentManifest';
+import { settingsSchema } from '../records/settings';
+import { workingCopySchema } from '../records/workingCopy';
+
+export const FILE_FORMAT = 'hoverline';
+export const BYTES_PER_MB = 1_000_000;
+export const MAX_FILE_SIZE_BYTES = 40 * BYTES_PER_MB;
+
+function createRecordListSchema<T extends { id: string }>(recordSchema: z.ZodType<T>) {
+  return z.array(recordSchema).superRefine((records, context) => {
+    const ids = new Set<string>();
+    records.forEach(({ id }, index) => {
+      if (ids.has(id)) {
+        context.addIssue({ code: 'custom', path: [index, 'id'], message: `id=${id} is repeated` });
+      }
+      ids.add(id);
+    });
+  });
+}
+
+/** The fields that every version of the file has. */
+export const fileHeaderSchema = z.object({
+  format: z.literal(FILE_FORMAT),
+  schemaVersion: z.int().positive(),
+});
+
+/** A backup, one part of a backup, or the export of a flight or helicopter. */
+export const dataFileSchema = z.object({
+  exportedAt: timestampSchema,
+  partNumber: z.int().positive(),
+  partCount: z.int().positive(),
+  /** Null in the export of a flight or helicopter, as is workingCopy. */
+  settings: settingsSchema.nullable(),
+  workingCopy: workingCopySchema.nullable(),
+  helicopters: createRecordListSchema(helicopterSchema),
+  flights: createRecordListSchema(flightSchema),
+  sentManifests: createRecordListSchema(sentManifestSchema),
+  /** rawText is null when the read itself failed. */
+  unreadableRecords: z.array(z.object({ key: z.string(), rawText: z.string().nullable() })),
+});
+
+export type DataFile = z.infer<typeof dataFileSchema>;

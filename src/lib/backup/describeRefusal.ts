@@ -1,0 +1,69 @@
+import { APP_NAME } from '../appInfo';
+import { formatNumber } from '../units/format';
+import { BYTES_PER_MB, MAX_FILE_SIZE_BYTES } from './dataFile';
+import type { FileRefusal } from './parseDataFile';
+
+/** failed and tooLarge come from the document picker. */
+export type ImportRefusal =
+  FileRefusal | { kind: 'failed' } | { kind: 'tooLarge'; sizeBytes: number };
+
+const SECTION_LABELS: Record<string, string> = {
+  settings: 'the settings',
+  workingCopy: 'the unsaved edits',
+  helicopters: 'helicopter',
+  flights: 'flight',
+  sentManifests: 'sent manifest',
+};
+
+/** Returns "“weightKg” in flight 3". The field keeps the file's name for it, so it can be found. */
+function describePath(path: PropertyKey[]): string {
+  const [section, index] = path;
+  const field = `“${path.filter(segment => typeof segment === 'string').at(-1)}”`;
+  const label = SECTION_LABELS[String(section)];
+  if (!label || index === undefined) {
+    return field;
+  }
+  return `${field} in ${typeof index === 'number' ? `${label} ${formatNumber(index + 1)}` : label}`;
+}
+
+function formatSize(sizeBytes: number): string {
+  return `${formatNumber(sizeBytes / BYTES_PER_MB, 0, 'up')} MB`;
+}
+
+/** Words the cause of a refusal, and the next step. */
+export function describeRefusal(refusal: ImportRefusal): { title: string; message: string } {
+  switch (refusal.kind) {
+    case 'failed':
+      return {
+        title: 'Could not open the file',
+        message: 'It may be empty, or not downloaded yet. Save it on this phone and try again.',
+      };
+    case 'empty':
+      return { title: 'The file is empty', message: 'Save it from the email again.' };
+    case 'tooLarge':
+      return {
+        title: 'The file is too large',
+        message: `It is ${formatSize(refusal.sizeBytes)}, and a ${APP_NAME} file is at most ${formatSize(MAX_FILE_SIZE_BYTES)}.`,
+      };
+    case 'wrongFormat':
+      return {
+        title: `Not a ${APP_NAME} file`,
+        message: `Choose a JSON file as ${APP_NAME} sent it: a backup, a helicopter or a flight. CSV and PDF files cannot be imported.`,
+      };
+    case 'invalidJson':
+      return {
+        title: 'The file is cut short or damaged',
+        message: 'Save it from the email again, or ask for a new copy.',
+      };
+    case 'newerVersion':
+      return {
+        title: 'The file is from a newer version',
+        message: `Update ${APP_NAME} on this phone, then import it again.`,
+      };
+    case 'invalidValue':
+      return {
+        title: 'The file has an error',
+        message: `${describePath(refusal.path)} is missing, repeated or not valid. Ask for a new copy.`,
+      };
+  }
+}

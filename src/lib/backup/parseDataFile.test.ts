@@ -1,0 +1,71 @@
+import fc from 'fast-check';
+import { buildFlight, buildHelicopter } from '../../../dev/samples/buildRecords';
+import { buildFileText } from '../../../dev/testing/dataFiles';
+import { encodeRecord } from '../storage/recordCodec';
+import { describeRefusal } from './describeRefusal';
+import { parseDataFile } from './parseDataFile';
+
+const flight = buildFlight({ name: 'Førde – Ålesund 🚁' });
+const text = buildFileText({ helicopters: [buildHelicopter()], flights: [flight] });
+
+function reverseKeys(_key, value) {
+  const isObject = value !== null && typeof value === 'object' && !Array.isArray(value);
+  return isObject ? Object.fromEntries(Object.entries(value).reverse()) : value;
+}
+
+test.each([
+  ['no change', text],
+  ['a byte order mark', `\uFEFF${text}`],
+  ['CRLF', text.replaceAll('\n', '\r\n')],
+  ['tab indentation and unescaped letters', JSON.stringify(JSON.parse(text), null, '\t')],
+  ['reversed key order', JSON.stringify(JSON.parse(text), reverseKeys, 4)],
+])('reads the same records from a file saved with %s', (_variant, savedText) => {
+  expect(parseDataFile(savedText).file).toMatchObject({
+    helicopters: [buildHelicopter()],
+    flights: [flight],
+  });
+});
+
+test.each([
+  ['empty', ' \n'],
+  ['wrongFormat', 'Section,Item\r\nHelicopter,LN-OZZ'],
+  ['wrongFormat', '{"name":"hoverline"}'],
+  ['wrongFormat', 'null'],
+  ['newerVersion', '{"format":"hoverline","schemaVersion":2}'],
+])('returns %s for %j', (kind, fileText) => {
+  expect(parseDataFile(fileText)).toEqual({ kind });
+});
+
+test('returns invalidJson for a file truncated anywhere after its format field', () => {
+  const lengths = fc.integer({ min: '{"format":"hoverline"'.length, max: text.trim().length - 1 });
+
+  fc.assert(
+    fc.property(lengths, length => {
+      expect(parseDataFile(text.slice(0, length))).toEqual({ kind: 'invalidJson' });
+    }),
+  );
+});
+
+test('names the record and the field of an invalid value', () => {
+  const flights = [flight, buildFlight({ id: 'flight-2', fuelTakeoffKg: -1 })];
+
+  const { message } = describeRefusal(parseDataFile(buildFileText({ flights })));
+
+  expect(message).toMatch(/^“fuelTakeoffKg” in flight 2 /);
+});
+
+test('refuses two records with the same id', () => {
+  expect(parseDataFile(buildFileText({ flights: [flight, flight] }))).toEqual({
+    kind: 'invalidValue',
+    path: ['flights', 1, 'id'],
+  });
+});
+
+test('recovers the raw records that this version can read', () => {
+  const corruptRecord = { key: 'flight:2', rawText: '{"sch' };
+  const unreadableRecords = [{ key: 'flight:1', rawText: encodeRecord(flight) }, corruptRecord];
+
+  const { file } = parseDataFile(buildFileText({ unreadableRecords }));
+
+  expect(file).toMatchObject({ flights: [flight], unreadableRecords: [corruptRecord] });
+});

@@ -1,0 +1,82 @@
+import { isEqual } from 'es-toolkit';
+import { flightSchema, type Flight } from '../records/flight';
+import type { WorkingCopy } from '../records/workingCopy';
+import { getRecordKey } from '../storage/keys';
+import { readRecords } from '../storage/readRecords';
+import { writeRecords } from '../storage/writeRecords';
+import type { AppState } from '../store/appState';
+import type { AppStore } from '../store/appStore';
+import { selectActiveHelicopter, selectHelicopter } from '../store/selectors';
+import type { DataFile } from './dataFile';
+import { mergeSettings } from './preferences';
+
+/** Returns the flight of file that an import activates. It never displaces an active record. */
+export function findFlightToActivate(state: AppState, file: DataFile): Flight | undefined {
+  if (!file.settings || state.settings.activeFlightId !== null) {
+    return undefined;
+  }
+  const { activeFlightId, activeHelicopterId } = file.settings;
+  const helicopterId = selectActiveHelicopter(state)?.id ?? activeHelicopterId;
+  return file.flights.find(
+    flight => flight.id === activeFlightId && flight.helicopterId === helicopterId,
+  );
+}
+
+function getActiveHelicopterId(state: AppState, file: DataFile): string | null {
+  const { activeHelicopterId, activeFlightId } = state.settings;
+  if (selectActiveHelicopter(state) || activeFlightId !== null) {
+    return activeHelicopterId;
+  }
+  const helicopterId = file.settings ? file.settings.activeHelicopterId : file.helicopters[0]?.id;
+  return selectHelicopter(state, helicopterId)?.id ?? activeHelicopterId;
+}
+
+/** Returns the stored copy of fileFlight, or null if the import kept another version of it. */
+async function readImportedFlight(store: AppStore, fileFlight: Flight): Promise<Flight | null> {
+  const key = getRecordKey('flight', fileFlight.id);
+  const flight = (await readRecords(store.storage, [key], flightSchema)).records.get(key);
+  const isSameVersion =
+    flight?.updatedAt === fileFlight.updatedAt && flight.helicopterId === fileFlight.helicopterId;
+  return isSameVersion && selectHelicopter(store.getState(), flight.helicopterId) ? flight : null;
+}
+
+/** Returns the file's unsaved edits of savedFlight, which are a draft whatever the file says. */
+function getUnsavedEdits({ workingCopy }: DataFile, savedFlight: Flight): WorkingCopy | null {
+  if (workingCopy?.flight?.id !== savedFlight.id) {
+    return null;
+  }
+  const { helicopterId } = savedFlight;
+  return { ...workingCopy, flight: { ...workingCopy.flight, helicopterId, status: 'draft' } };
+}
+
+/**
+ * Applies the settings, active records and unsaved edits of file in one write. Call it inside
+ * store.runExclusive, once the file's records are stored.
+ */
+export async function restoreSettings(
+  store: AppStore,
+  file: DataFile,
+  shouldReplacePreferences: boolean,
+): Promise<void> {
+  const state = store.getState();
+  const fileFlight = findFlightToActivate(state, file);
+  const flight = fileFlight ? await readImportedFlight(store, fileFlight) : null;
+  const workingCopy = flight && getUnsavedEdits(file, flight);
+  const settings = {
+    ...mergeSettings(state.settings, file.settings ?? state.settings, shouldReplacePreferences),
+    activeHelicopterId: getActiveHelicopterId(state, file),
+    activeFlightId: flight?.id ?? state.settings.activeFlightId,
+  };
+  if (isEqual(settings, state.settings)) {
+    return;
+  }
+  await writeRecords(store.storage, {
+    [state.settingsKey]: settings,
+    ...(workingCopy && { [state.workingCopyKey]: workingCopy }),
+  });
+  store.setState(currentState => ({
+    settings,
+    savedFlight: flight ?? currentState.savedFlight,
+    workingCopy: workingCopy ?? currentState.workingCopy,
+  }));
+}
