@@ -1,7 +1,98 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { SplitContent } from '../../components/layout/SplitContent';
+import { LinkRow } from '../../components/LinkRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { APP_NAME, APP_VERSION } from '../../lib/appInfo';
 import type { ScreenProps } from '../../navigation/routes';
+import { PreferenceSections } from './PreferenceSections';
+import { useBackup } from './useBackup';
+import { useImport } from './useImport';
+import { useReset } from './useReset';
+import { useSettingsEntries } from './useSettingsEntries';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  return <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />} />;
+  const entries = useSettingsEntries();
+  const { sendBackup, backupDialog } = useBackup();
+  const { startImport, importDialog } = useImport();
+  const { askToReset, resetDialog } = useReset(sendBackup);
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+  const { hasInvalidEmail, hasInvalidDensity, saveValidEntries } = entries;
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', saveValidEntries),
+    [navigation, saveValidEntries],
+  );
+  usePreventRemove(hasInvalidEmail || hasInvalidDensity, ({ data }) => setLeaveAction(data.action));
+
+  function saveEntriesThenRun(action: () => void): void {
+    saveValidEntries();
+    action();
+  }
+
+  const dataSections = (
+    <>
+      <Section
+        title="Your data"
+        footnote={`${APP_NAME} keeps your records on this phone only, and the phone’s own backup leaves them out. Send yourself a backup regularly.`}
+      >
+        <RowGroup>
+          <LinkRow
+            icon="email-outline"
+            label="Send a backup"
+            caption="Helicopters, flights and sent manifests"
+            onPress={() => saveEntriesThenRun(sendBackup)}
+          />
+          <LinkRow
+            icon="file-import-outline"
+            label="Import a file"
+            caption="A backup, a helicopter or a flight"
+            onPress={() => saveEntriesThenRun(startImport)}
+          />
+          <LinkRow
+            icon="trash-can-outline"
+            label="Reset all data"
+            caption="Start again with an empty app"
+            onPress={() => saveEntriesThenRun(askToReset)}
+          />
+        </RowGroup>
+      </Section>
+      <Section title={APP_NAME}>
+        <RowGroup>
+          <LinkRow
+            icon="information-outline"
+            label="About"
+            caption={`Version ${APP_VERSION}, disclaimer and sources`}
+            onPress={() => saveEntriesThenRun(() => navigation.navigate('About'))}
+          />
+        </RowGroup>
+      </Section>
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
+      <SplitContent leading={<PreferenceSections entries={entries} />} trailing={dataSections} />
+      {backupDialog}
+      {importDialog}
+      {resetDialog}
+      {leaveAction && (
+        <ConfirmDialog
+          title="Discard your entry?"
+          message={`The ${hasInvalidEmail ? 'recipient email' : 'fuel density'} is not valid, so it is not saved.`}
+          cancelLabel="Keep editing"
+          confirmLabel="Discard"
+          onCancel={() => setLeaveAction(null)}
+          onConfirm={() => {
+            setLeaveAction(null);
+            navigation.dispatch(leaveAction);
+          }}
+        />
+      )}
+    </Screen>
+  );
 }
