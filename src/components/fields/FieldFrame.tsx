@@ -10,7 +10,7 @@ export interface FieldLayoutProps {
   label: string;
   /** stacked puts the label above the control. row puts it beside, for use in a RowGroup. */
   layout?: 'stacked' | 'row';
-  /** Replaces the label's text in the row layout. label remains the accessible name. */
+  /** Replaces the label's text. label remains the accessible name. */
   labelView?: ReactNode;
   /** The control's width in the row layout. */
   controlWidth?: number;
@@ -18,6 +18,8 @@ export interface FieldLayoutProps {
   hint?: string;
   caution?: string | null;
   error?: string;
+  /** For a field that is too narrow for its message. The parent must show the message instead. */
+  isMessageHidden?: boolean;
   /** Further content below the message, which is also kept above the keyboard. */
   footer?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -50,6 +52,7 @@ export function FieldFrame({
   hint,
   caution,
   error,
+  isMessageHidden = false,
   footer,
   style,
   isFocused = false,
@@ -83,13 +86,15 @@ export function FieldFrame({
         </View>
       ) : (
         <>
-          <AppText preset="caption" color="textSecondary">
-            {label}
-          </AppText>
+          {labelView ?? (
+            <AppText preset="caption" color="textSecondary">
+              {label}
+            </AppText>
+          )}
           {children}
         </>
       )}
-      <FieldMessage error={error} caution={caution} hint={hint} />
+      {!isMessageHidden && <FieldMessage error={error} caution={caution} hint={hint} />}
       {footer}
     </View>
   );

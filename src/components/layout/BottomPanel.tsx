@@ -1,12 +1,17 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../lib/theme/ColorsContext';
 import { RADIUS, SPACING } from '../../lib/theme/metrics';
 import { FieldScrollView } from './FieldScrollView';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
+interface BottomPanelProps {
+  /** Stays in view above the scrolling content. */
+  header?: ReactNode;
+}
+
 /** Controls pinned below their results. It scrolls rather than cover them, except while typing. */
-export function BottomPanel({ children }: PropsWithChildren) {
+export function BottomPanel({ header, children }: PropsWithChildren<BottomPanelProps>) {
   const colors = useColors();
   const isKeyboardOpen = useKeyboardHeight() > 0;
   return (
@@ -17,6 +22,7 @@ export function BottomPanel({ children }: PropsWithChildren) {
         { backgroundColor: colors.surface, boxShadow: `0 -2px 12px ${colors.shadow}` },
       ]}
     >
+      {header}
       <FieldScrollView contentStyle={styles.content}>{children}</FieldScrollView>
     </View>
   );
@@ -25,6 +31,7 @@ export function BottomPanel({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   panel: {
     maxHeight: '55%',
+    overflow: 'hidden',
     borderTopLeftRadius: RADIUS.panel,
     borderTopRightRadius: RADIUS.panel,
   },

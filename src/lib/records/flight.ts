@@ -8,7 +8,7 @@ import {
   timestampSchema,
   weightSchema,
 } from './fieldSchemas';
-import { legSchema } from './leg';
+import { legDraftSchema, legSchema } from './leg';
 import { OAT_RANGE_C, PRESSURE_ALTITUDE_RANGE_FT, TIME_TO_HOVER_RANGE_MIN } from './ranges';
 
 const stationLoadSchema = z.object({
@@ -48,6 +48,8 @@ export const flightSchema = z.object({
   isSandFilterOperating: z.boolean(),
   isHeatingOn: z.boolean(),
   leg: legSchema.nullable(),
+  /** Holds the E6B's entries while leg is null. No calculation reads it. */
+  legDraft: legDraftSchema.nullable(),
   /** The status as saved. getFlightStatus also accounts for later changes to the helicopter. */
   status: z.enum(['draft', 'checked', 'sent']),
   /** The helicopter's updatedAt when the check passed. */
@@ -79,6 +81,7 @@ export const FLIGHT_DEFAULTS = {
   isSandFilterOperating: false,
   isHeatingOn: false,
   leg: null,
+  legDraft: null,
   status: 'draft',
   checkedHelicopterUpdatedAt: null,
 } satisfies Partial<Flight>;

@@ -44,5 +44,11 @@ export const legSchema = z.object({
   results: legResultSchema.nullable(),
 });
 
+/** The entries of a leg that may lack either point. */
+export const legDraftSchema = legSchema
+  .omit({ results: true })
+  .partial({ fromLat: true, fromLon: true, toLat: true, toLon: true });
+
 export type Leg = z.infer<typeof legSchema>;
+export type LegDraft = z.infer<typeof legDraftSchema>;
 export type LegResult = z.infer<typeof legResultSchema>;

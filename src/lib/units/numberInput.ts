@@ -11,6 +11,8 @@ export interface NumberFormat {
   /** In base units. */
   range: Range;
   maxDecimalCount: number;
+  /** Shorter text is padded with leading zeros, as a bearing is. For unsigned values only. */
+  minLength?: number;
   ambiguousMark: AmbiguousMark;
   /** The value of an empty field. When omitted, an empty field is invalid. */
   emptyValue?: number | null;
@@ -72,5 +74,7 @@ export function formatNumberInput(input: NumberInput, format: NumberFormat): str
     return '';
   }
   const value = roundToDecimals(input / format.unit.factor, format.maxDecimalCount);
-  return String(value).replace('-', MINUS_SIGN);
+  return String(value)
+    .replace('-', MINUS_SIGN)
+    .padStart(format.minLength ?? 0, '0');
 }
