@@ -56,6 +56,30 @@ test('an excess gross weight is not repeated as a hover margin', () => {
   expect(notices.map(notice => notice.message)).toEqual(['Take-off weight is 2 kg over max']);
 });
 
+describe('with a hook load', () => {
+  // 2,485 kg, against an OGE chart weight of 2,558 kg.
+  const liftingCase = {
+    helicopter: SWING_HOOK,
+    hookLoadKg: 900,
+    pressureAltitudeFt: 5000,
+    oatC: 20,
+  };
+
+  test('the spare weight is limited by the OGE weight', () => {
+    expect(summarizeCase(liftingCase).headline.detail).toBe('73 kg under max');
+  });
+
+  test('there is no spare weight until the conditions are confirmed', () => {
+    expect(
+      summarizeCase({ ...liftingCase, hasConfirmedConditions: false }).headline.detail,
+    ).toBeUndefined();
+  });
+
+  test('the headline is red out of chart', () => {
+    expect(summarizeCase({ ...liftingCase, oatC: 45 }).headline.status).toBe('exceeded');
+  });
+});
+
 test('notices are ordered red, amber, grey', () => {
   const { notices } = summarizeCase({
     hasConfirmedConditions: false,

@@ -38,9 +38,35 @@ export function summarizeInvalidEntries(invalidEntries: InvalidEntries): LimitSu
   };
 }
 
+/** With a hook load the OGE limit is a maximum too, so the amount needs confirmed conditions. */
+function describeSpareWeight({
+  helicopter,
+  flight,
+  weightBalance,
+  performance,
+}: FlightEvaluation): string | undefined {
+  const { envelope, takeoff } = weightBalance.internal;
+  const internalMarginKg = envelope.maxWeightKg - takeoff.weightKg;
+  const describeMargin = (marginKg: number) =>
+    `${formatWeight(marginKg, helicopter.units, 'down')} under max`;
+  if (!weightBalance.attached) {
+    return describeMargin(internalMarginKg);
+  }
+  const ogeLimit = performance.results.ogeMaxKg;
+  return flight.hasConfirmedConditions && ogeLimit.kind !== 'outOfChart'
+    ? describeMargin(Math.min(internalMarginKg, ogeLimit.marginKg))
+    : undefined;
+}
+
 export function summarizeLimits(evaluation: FlightEvaluation): LimitSummary {
   const notices = getLimitNotices(evaluation);
-  const violation = notices.find(notice => notice.kind === 'violation');
+  // Out of chart, the maximum weight with a hook load is unknown, so it cannot be called in limits.
+  const isMaxWeightUnknown =
+    evaluation.flight.hookLoadKg > 0 &&
+    evaluation.performance.results.ogeMaxKg.kind === 'outOfChart';
+  const violation = notices.find(
+    ({ kind }) => kind === 'violation' || (kind === 'outOfChart' && isMaxWeightUnknown),
+  );
   if (violation) {
     return {
       headline: {
@@ -51,12 +77,6 @@ export function summarizeLimits(evaluation: FlightEvaluation): LimitSummary {
       notices,
     };
   }
-  const { internal, attached } = evaluation.weightBalance;
-  const marginKg = Math.min(
-    ...[internal, attached ?? internal].map(
-      ({ envelope, takeoff }) => envelope.maxWeightKg - takeoff.weightKg,
-    ),
-  );
-  const detail = `${formatWeight(marginKg, evaluation.helicopter.units, 'down')} under max`;
+  const detail = describeSpareWeight(evaluation);
   return { headline: { status: 'within', message: 'Weight and CG in limits', detail }, notices };
 }
