@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { flightSchema } from '../records/flight';
 import { helicopterSchema } from '../records/helicopter';
 import { sentManifestSchema } from '../records/sentManifest';
+import { compileSchema } from '../storage/compileSchema';
 import { decodeRecord, SCHEMA_VERSION } from '../storage/recordCodec';
 import { dataFileSchema, FILE_FORMAT, fileHeaderSchema, type DataFile } from './dataFile';
 
@@ -56,7 +57,7 @@ export function parseDataFile(fileText: string): ParseResult {
   if (header.data.schemaVersion > SCHEMA_VERSION) {
     return { kind: 'newerVersion' };
   }
-  const result = dataFileSchema.safeParse(json);
+  const result = compileSchema(dataFileSchema).safeParse(json);
   return result.success
     ? { kind: 'file', file: recoverRecords(result.data) }
     : { kind: 'invalidValue', path: result.error.issues[0]?.path ?? [] };
