@@ -60,7 +60,7 @@ function describeClimbMargin({ flight, performance }: FlightEvaluation): MarginD
 }
 
 /** A landing without fuel has its own violation. */
-function describeFuelMargin({ fuelPlan }: FlightEvaluation): MarginDescription | null {
+export function describeFuelMargin({ fuelPlan }: FlightEvaluation): MarginDescription | null {
   if (fuelPlan.kind === 'outOfChart' || fuelPlan.reserveMin === 0) {
     return null;
   }

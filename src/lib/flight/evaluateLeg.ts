@@ -2,7 +2,7 @@ import { calculateLeg, type LegSolution } from '../e6b/calculateLeg';
 import { getMagneticVariationDeg } from '../e6b/variation';
 import { describeOutOfChart, type OutOfChart } from '../performance/outOfChart';
 import type { Units } from '../records/fieldSchemas';
-import type { Leg } from '../records/leg';
+import type { Leg, LegDraft } from '../records/leg';
 import type { FuelPlanResult } from './evaluateFuel';
 
 /** outOfChart refers to the planning rate. */
@@ -10,10 +10,14 @@ export type LegEvaluation = LegSolution | OutOfChart | { kind: 'variationRequire
 export type UnsolvedLeg = Exclude<LegEvaluation, { kind: 'solved' }>;
 
 /** Returns the typed variation, else the model's at the departure on date, else null. */
-export function getLegVariationDeg(leg: Leg, date: string): number | null {
-  return leg.isVariationManual
-    ? leg.variationDeg
-    : getMagneticVariationDeg({ latitudeDeg: leg.fromLat, longitudeDeg: leg.fromLon, date });
+export function getLegVariationDeg(leg: LegDraft, date: string): number | null {
+  const { fromLat, fromLon } = leg;
+  if (leg.isVariationManual) {
+    return leg.variationDeg;
+  }
+  return fromLat === undefined || fromLon === undefined
+    ? null
+    : getMagneticVariationDeg({ latitudeDeg: fromLat, longitudeDeg: fromLon, date });
 }
 
 export function evaluateLeg(leg: Leg, date: string, fuelPlan: FuelPlanResult): LegEvaluation {
