@@ -3,7 +3,7 @@ import type { StorageService } from '../services/storageService';
 import { filterKeys } from '../storage/keys';
 import { readRecords, type UnreadableRecord } from '../storage/readRecords';
 
-export interface StoredFlights {
+interface StoredFlights {
   flights: Flight[];
   unreadableRecords: UnreadableRecord[];
 }

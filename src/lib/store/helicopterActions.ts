@@ -4,7 +4,8 @@ import type { Helicopter } from '../records/helicopter';
 import { getRecordKey } from '../storage/keys';
 import { writeRecords } from '../storage/writeRecords';
 import type { AppStore } from './appStore';
-import { readAllFlights } from './readAllFlights';
+import type { FlightCache } from './flightCache';
+import { getUnreadableFlights, readAllFlights } from './readAllFlights';
 import { selectActiveHelicopter, selectHelicopter } from './selectors';
 import { writeActiveRecords } from './writeActiveRecords';
 
@@ -46,20 +47,39 @@ export function activateHelicopter(store: AppStore, helicopterId: string): Promi
 export type DeleteHelicopterResult =
   { kind: 'deleted' } | { kind: 'referenced'; flights: Flight[] };
 
-export async function findReferencingFlights(
+/** Rejects if a flight's read fails, since that flight may reference the helicopter. */
+async function readReferencingFlights(
   store: AppStore,
   helicopterId: string,
+  flightCache?: FlightCache,
 ): Promise<Flight[]> {
-  const flights = await readAllFlights(store);
+  const flights = await readAllFlights(store, flightCache);
+  const failedRecord = getUnreadableFlights(store.getState()).find(
+    ({ cause }) => cause === 'readFailed',
+  );
+  if (failedRecord) {
+    throw new Error(
+      `The read of key=${failedRecord.key} failed; it may reference helicopterId=${helicopterId}`,
+    );
+  }
   return flights.filter(flight => flight.helicopterId === helicopterId);
+}
+
+export function findReferencingFlights(
+  store: AppStore,
+  helicopterId: string,
+  flightCache: FlightCache,
+): Promise<Flight[]> {
+  return store.runExclusive(() => readReferencingFlights(store, helicopterId, flightCache));
 }
 
 export function deleteHelicopter(
   store: AppStore,
   helicopterId: string,
+  flightCache?: FlightCache,
 ): Promise<DeleteHelicopterResult> {
   return store.runExclusive(async state => {
-    const flights = await findReferencingFlights(store, helicopterId);
+    const flights = await readReferencingFlights(store, helicopterId, flightCache);
     if (flights.length > 0) {
       return { kind: 'referenced', flights };
     }

@@ -1,15 +1,28 @@
-import { unionBy } from 'es-toolkit';
-import { flightSchema, type Flight } from '../records/flight';
-import { filterKeys } from '../storage/keys';
-import { readRecords } from '../storage/readRecords';
+import { difference } from 'es-toolkit';
+import type { Flight } from '../records/flight';
+import { getRecordKey } from '../storage/keys';
+import type { UnreadableRecord } from '../storage/readRecords';
+import type { AppState } from './appState';
 import type { AppStore } from './appStore';
+import { createFlightCache } from './flightCache';
 
-/** Reads every stored flight and reports the unreadable ones. Rejects if the key list cannot be read. */
-export async function readAllFlights(store: AppStore): Promise<Flight[]> {
-  const keys = filterKeys(await store.storage.getAllKeys(), 'flight');
-  const { records, unreadableRecords } = await readRecords(store.storage, keys, flightSchema);
+export function getUnreadableFlights(state: AppState): UnreadableRecord[] {
+  return state.unreadableRecords.filter(({ key }) => key.startsWith(getRecordKey('flight', '')));
+}
+
+/**
+ * Returns every stored flight and reports the unreadable ones. It reads only those that flightCache
+ * lacks, which by default is all of them. Rejects if the key list cannot be read.
+ */
+export async function readAllFlights(
+  store: AppStore,
+  flightCache = createFlightCache(store.storage),
+): Promise<Flight[]> {
+  const { flights, unreadableRecords } = await flightCache.readFlights();
   store.setState(state => ({
-    unreadableRecords: unionBy(unreadableRecords, state.unreadableRecords, record => record.key),
+    unreadableRecords: difference(state.unreadableRecords, getUnreadableFlights(state)).concat(
+      unreadableRecords,
+    ),
   }));
-  return [...records.values()];
+  return flights;
 }
