@@ -1,7 +1,11 @@
 import { chunk } from 'es-toolkit';
 import type { z } from 'zod';
 import { MAX_KEYS_PER_CALL, type StorageService } from '../services/storageService';
+import { compileSchema } from './compileSchema';
 import { decodeRecord } from './recordCodec';
+
+/** Below this, compiling the schema takes longer than it saves. */
+const MIN_COMPILED_KEY_COUNT = 100;
 
 /** A stored record that is skipped. Nothing but a reset may overwrite or delete it. */
 export interface UnreadableRecord {
@@ -42,6 +46,7 @@ export async function readRecords<T>(
   keys: string[],
   schema: z.ZodType<T>,
 ): Promise<ReadResult<T>> {
+  const recordSchema = keys.length >= MIN_COMPILED_KEY_COUNT ? compileSchema(schema) : schema;
   const records = new Map<string, T>();
   const unreadableRecords: UnreadableRecord[] = [];
   for (const batchKeys of chunk(keys, MAX_KEYS_PER_CALL)) {
@@ -51,7 +56,7 @@ export async function readRecords<T>(
       if (rawText === undefined) {
         unreadableRecords.push({ key, cause: 'readFailed', rawText: null });
       } else if (rawText !== null) {
-        const result = decodeRecord(rawText, schema);
+        const result = decodeRecord(rawText, recordSchema);
         if (result.kind === 'record') {
           records.set(key, result.record);
         } else {
