@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../components/status/useAnnouncement';
+import { getStatusLabel } from '../../components/status/statusAppearance';
+import { AIR_INTAKE_LABELS, FLIGHT_MANUAL } from '../../lib/aircraft/aircraftType';
+import {
+  describeResults,
+  RESULT_LABELS,
+  type ResultDescription,
+  type ResultName,
+} from '../../lib/flight/describeResults';
+import { getHoverWeights } from '../../lib/flight/evaluateHover';
+import { selectHasInvalidEntry } from '../../lib/store/selectors';
+import { useAppState } from '../../lib/store/useAppStore';
+import { useFlightEvaluation } from '../../lib/store/useFlightEvaluation';
+import { SPACING } from '../../lib/theme/metrics';
+import { formatWeight } from '../../lib/units/format';
+import { Footnote } from './Footnote';
+import { ResultCard } from './ResultCard';
+import { ResultNotices } from './ResultNotices';
+import { SpeedsCard } from './SpeedsCard';
+import { ValueRow } from './ValueRow';
+import { WorkedCalculationDialog } from './WorkedCalculationDialog';
+
+const RESULT_NAMES = Object.keys(RESULT_LABELS) as ResultName[];
+
+const INVALID_ENTRY_DESCRIPTION: ResultDescription = {
+  figure: null,
+  note: '',
+  status: 'unknown',
+  marginText: 'No result',
+};
+
+/** The weights that the margins are measured from. */
+function ComparedWeights() {
+  const { helicopter, flight, weightBalance } = useFlightEvaluation();
+  const { ige, oge } = getHoverWeights(weightBalance);
+  const ogeWeight = formatWeight(oge.weightKg, helicopter.units);
+  if (flight.hookLoadKg === 0) {
+    return <ValueRow label="Margins against take-off weight" value={ogeWeight} />;
+  }
+  return (
+    <View>
+      <ValueRow label="Margins against weight with hook load" value={ogeWeight} />
+      <ValueRow
+        label="IGE against weight without it"
+        value={formatWeight(ige.weightKg, helicopter.units)}
+      />
+    </View>
+  );
+}
+
+/** Names the results that are not green. It omits the amounts, so it changes only with a status. */
+function summarizeStatuses(descriptions: Record<ResultName, ResultDescription>): string {
+  const labels = RESULT_NAMES.filter(name => descriptions[name].status !== 'within').map(name =>
+    getStatusLabel(descriptions[name].status, RESULT_LABELS[name]),
+  );
+  return labels.length > 0 ? labels.join('. ') : 'All six margins are OK';
+}
+
+export function ResultsTab() {
+  const evaluation = useFlightEvaluation();
+  const hasInvalidEntry = useAppState(selectHasInvalidEntry);
+  const [openResultName, setOpenResultName] = useState<ResultName | null>(null);
+  const descriptions = describeResults(evaluation);
+
+  useAnnouncement(summarizeStatuses(descriptions));
+
+  return (
+    <>
+      {!hasInvalidEntry && (
+        <>
+          <ResultNotices />
+          <ComparedWeights />
+        </>
+      )}
+      <View style={styles.grid}>
+        {RESULT_NAMES.map(name => (
+          <ResultCard
+            key={name}
+            title={RESULT_LABELS[name]}
+            description={hasInvalidEntry ? INVALID_ENTRY_DESCRIPTION : descriptions[name]}
+            onPress={hasInvalidEntry ? undefined : () => setOpenResultName(name)}
+          />
+        ))}
+      </View>
+      <Footnote
+        icon="book-open-outline"
+        text={`${FLIGHT_MANUAL.title}, ${FLIGHT_MANUAL.shortRevision} · ${AIR_INTAKE_LABELS[evaluation.helicopter.airIntake]} · Hover in no wind, heating off`}
+      />
+      {!hasInvalidEntry && <SpeedsCard />}
+      {openResultName && (
+        <WorkedCalculationDialog name={openResultName} onClose={() => setOpenResultName(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});
