@@ -1,27 +1,16 @@
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 import { describeEnvelopeChart, type EnvelopeChartData } from '../../lib/charts/envelopeChartData';
 import {
   createEnvelopeGeometry,
   POINT_LABEL_FONT_SIZE,
   type EnvelopeGeometry,
-  type EnvelopeMarker,
   type SeriesGeometry,
 } from '../../lib/charts/envelopeGeometry';
-import type { ColorToken } from '../../lib/theme/colors';
 import { useColors } from '../../lib/theme/ColorsContext';
 import { ChartFrame } from './ChartFrame';
 import { ChartGrid } from './ChartGrid';
 import { ChartLabel } from './ChartLabel';
-
-const MARKER_RADII = { takeoff: 5, landing: 4.5, zeroFuel: 2 };
-
-/** Zero fuel outside the envelope is a caution, because no flight is planned to reach it. */
-function getMarkerColor({ isInside, fuelState }: EnvelopeMarker): ColorToken {
-  if (isInside) {
-    return 'primary';
-  }
-  return fuelState === 'zeroFuel' ? 'warning' : 'error';
-}
+import { EnvelopePoint, getMarkerColor } from './EnvelopePoint';
 
 function FuelPath({ series: { markers, burnPath, reservePath } }: { series: SeriesGeometry }) {
   const colors = useColors();
@@ -33,15 +22,7 @@ function FuelPath({ series: { markers, burnPath, reservePath } }: { series: Seri
       <Path d={reservePath} stroke={stroke} strokeWidth={1.5} strokeDasharray="3 3" fill="none" />
       <Path d={burnPath} stroke={stroke} strokeWidth={2} fill="none" />
       {[...markers].reverse().map(marker => (
-        <Circle
-          key={marker.fuelState}
-          cx={marker.x}
-          cy={marker.y}
-          r={MARKER_RADII[marker.fuelState]}
-          fill={colors[marker.fuelState === 'landing' ? 'surface' : getMarkerColor(marker)]}
-          stroke={colors[getMarkerColor(marker)]}
-          strokeWidth={2}
-        />
+        <EnvelopePoint key={marker.fuelState} marker={marker} />
       ))}
     </>
   );

@@ -29,7 +29,7 @@ const MARGIN = { left: 38, top: 6, right: 4, bottom: 20 };
 const MIN_TICK_SPACING = { x: 44, y: 22 };
 /** The share of an axis's span that is added beyond the outermost point. */
 const AXIS_PADDING = { side: 0.14, top: 0.16, bottom: 0.04 };
-const LIMIT_LABEL_OFFSET = 9;
+const LIMIT_LABEL_OFFSET = 10;
 /** A landing marker closer than this to the take-off marker is hidden by it, and has no label. */
 const MIN_MARKER_DISTANCE = 2;
 
@@ -67,10 +67,13 @@ function getPaddedDomain(values: number[], lowerPadding: number, upperPadding: n
   return [min - (max - min) * lowerPadding, max + (max - min) * upperPadding];
 }
 
-/** Puts the label above the envelope's top edge, at the end that is further from the take-off marker. */
+/**
+ * Puts the label along the envelope's top edge, at the end that is further from takeoffMarker. That
+ * of the released envelope goes below the edge, since the external envelope's sides pass above it.
+ */
 function getLimitLabelCenter(
   text: string,
-  outline: Point[],
+  { kind, outline }: Pick<SeriesGeometry, 'kind' | 'outline'>,
   takeoffMarker: Point | undefined,
 ): Point {
   const top = Math.min(...outline.map(point => point.y));
@@ -82,7 +85,10 @@ function getLimitLabelCenter(
     (right - left - estimateTextSize(text, POINT_LABEL_FONT_SIZE).width) / 2,
   );
   const isTakeoffAft = takeoffMarker !== undefined && takeoffMarker.x > middle;
-  return { x: isTakeoffAft ? middle - offset : middle + offset, y: top - LIMIT_LABEL_OFFSET };
+  return {
+    x: isTakeoffAft ? middle - offset : middle + offset,
+    y: kind === 'released' ? top + LIMIT_LABEL_OFFSET : top - LIMIT_LABEL_OFFSET,
+  };
 }
 
 function listMarkerLabels({ kind, markers }: SeriesGeometry): MarkerLabel[] {
@@ -137,7 +143,7 @@ export function createEnvelopeGeometry(data: EnvelopeChartData, size: Size): Env
       burnPath: createLinePath(markers.slice(0, 2)),
       reservePath: createLinePath(markers.slice(1)),
       markers,
-      limitLabel: { text, center: getLimitLabelCenter(text, outline, markers[0]) },
+      limitLabel: { text, center: getLimitLabelCenter(text, { kind, outline }, markers[0]) },
     };
   });
 

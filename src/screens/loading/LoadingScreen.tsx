@@ -1,49 +1,38 @@
-import { Card } from '../../components/Card';
-import { EnvelopeChart } from '../../components/charts/EnvelopeChart';
-import { FlightNumberField } from '../../components/flight/FlightNumberField';
-import { SplitContent } from '../../components/layout/SplitContent';
-import { RowGroup } from '../../components/RowGroup';
+import { compact } from 'es-toolkit';
 import { LimitSummaryBanner } from '../../components/status/LimitSummaryBanner';
-import { createEnvelopeChartData } from '../../lib/charts/envelopeChartData';
 import { useFlightEvaluation, useLimitSummary } from '../../lib/store/useFlightEvaluation';
-import { getLoadFormat } from '../../lib/units/numberFormats';
-import { updateStationLoad } from '../../lib/weightBalance/loadedStations';
+import { LoadingForm } from './LoadingForm';
+import { LoadingPrompt } from './prompts/LoadingPrompt';
+import { useNextRotation, type RotationActions } from './useNextRotation';
+import { useNoticeActions } from './useNoticeActions';
+import { useSeatSwap } from './useSeatSwap';
 
-export function LoadingScreen() {
+function FlightLoading(rotationActions: RotationActions) {
   const evaluation = useFlightEvaluation();
-  const { helicopter, weightBalance } = evaluation;
+  const summary = useLimitSummary(evaluation);
+  const seatSwap = useSeatSwap(evaluation.helicopter);
+  const noticeActions = useNoticeActions();
+  const actions = { ...noticeActions, ...rotationActions };
   return (
     <>
-      <LimitSummaryBanner summary={useLimitSummary(evaluation)} />
-      <SplitContent
-        leading={
-          <Card>
-            <EnvelopeChart
-              data={createEnvelopeChartData(weightBalance, helicopter.units)}
-              height={170}
-            />
-          </Card>
-        }
-        trailing={
-          <RowGroup>
-            {weightBalance.stations.map(station => (
-              <FlightNumberField
-                key={station.stationId}
-                fieldId={`station:${station.stationId}`}
-                layout="row"
-                label={station.label}
-                format={getLoadFormat(helicopter.units)}
-                value={station.weightKg}
-                getChanges={(weightKg, flight) => ({
-                  stations: updateStationLoad(flight.stations, station, {
-                    weightKg: weightKg ?? 0,
-                  }),
-                })}
-              />
-            ))}
-          </RowGroup>
-        }
+      <LimitSummaryBanner
+        summary={summary}
+        actions={compact([actions.legFuelAction, actions.confirmAction])}
       />
+      <LoadingForm seatSwap={seatSwap} actions={actions} />
+      <LoadingPrompt seatSwap={seatSwap} actions={actions} />
+    </>
+  );
+}
+
+export function LoadingScreen() {
+  const { flight } = useFlightEvaluation();
+  const { unsavedEditsDialog, ...rotationActions } = useNextRotation();
+  return (
+    <>
+      {/* The key starts each rotation at the top, without the previous flight's selection or undo. */}
+      <FlightLoading key={flight.id} {...rotationActions} />
+      {unsavedEditsDialog}
     </>
   );
 }
