@@ -5,7 +5,7 @@ import type { FindingKind } from '../flight/finding';
 import type { Units } from '../records/fieldSchemas';
 import { DISPLAY_UNITS } from '../units/displayUnits';
 import { formatQuantity } from '../units/format';
-import { isAbove } from '../units/rounding';
+import { isAbove, type Rounding } from '../units/rounding';
 import { getTankCapacityKg } from '../weightBalance/fuelTank';
 import { getStationExcessKg, type LoadedStation } from '../weightBalance/loadedStations';
 import { sumMoments, type PointMass } from '../weightBalance/moments';
@@ -20,6 +20,7 @@ interface LoadLine extends PointMass {
   isTotal?: boolean;
   hasEditedArms?: boolean;
   maxWeightKg?: number;
+  maxWeightRounding?: Rounding;
   isExceeded?: boolean;
 }
 
@@ -66,6 +67,8 @@ function createFuelLines(evaluation: FlightEvaluation): { fuel: LoadLine; burn: 
     fuel: {
       ...createLine('Fuel', flight.fuelTakeoffKg),
       maxWeightKg: getTankCapacityKg(helicopter),
+      // As the flight manual does: 427 kg and 941 lb are a full tank.
+      maxWeightRounding: 'up',
       isExceeded: hasFinding(evaluation, 'tankCapacity'),
     },
     burn: createLine('Fuel burned', weightBalance.landingFuelKg - flight.fuelTakeoffKg),
@@ -101,7 +104,8 @@ function createFlightLines(evaluation: FlightEvaluation): LoadLine[] {
 }
 
 function createLoadRow(line: LoadLine, units: Units): LoadRow {
-  const { label, note, maxWeightKg, isTotal = false, hasEditedArms = false } = line;
+  const { label, note, isTotal = false, hasEditedArms = false } = line;
+  const { maxWeightKg, maxWeightRounding = 'down', isExceeded = false } = line;
   const { weight, arm, moment } = DISPLAY_UNITS[units];
   // With whole numbers, light equipment items would not add up to the totals.
   const preciseWeight = { ...weight, decimalCount: 1 };
@@ -115,7 +119,7 @@ function createLoadRow(line: LoadLine, units: Units): LoadRow {
     limit:
       maxWeightKg === undefined
         ? undefined
-        : { max: createMeasurement(maxWeightKg, weight), isExceeded: line.isExceeded ?? false },
+        : { max: createMeasurement(maxWeightKg, weight, maxWeightRounding), isExceeded },
     armLong: createMeasurement(line.armLongM, arm),
     momentLong: createMeasurement(momentLongKgM, moment),
     armLat: createLateralMeasurement(line.armLatM, units),

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, lowerFirst, upperFirst } from 'es-toolkit';
 import { APP_NAME } from '../appInfo';
 import { createBaseName, getTimestampSegments } from '../export/fileName';
 import type { LimitStatus } from '../flight/limitStatus';
@@ -53,14 +53,14 @@ export function getVerdict({ isChecked, notices }: Manifest): Verdict {
   return {
     status: notices[0]?.status ?? (isChecked ? 'within' : 'unknown'),
     message: isChecked ? 'CHECKED' : 'NOT CHECKED',
-    detail: details.join(', ') || 'no warnings or cautions',
+    detail: upperFirst(details.join(', ')) || 'No warnings or cautions',
   };
 }
 
 /** Returns "CHECKED, 1 caution". */
 export function formatVerdict(manifest: Manifest): string {
   const { message, detail } = getVerdict(manifest);
-  return `${message}, ${detail}`;
+  return `${message}, ${lowerFirst(detail)}`;
 }
 
 /** Returns "LN-OZZ · Glacier survey · 14 Jul 2027". */
@@ -96,6 +96,13 @@ export function formatContent(content: Entry['content']): string {
 /** Returns "3.170 to 3.490". */
 export function formatLimits({ min, max }: LimitCheck): string {
   return `${min.text} to ${max.text}`;
+}
+
+/** Explains why the maximum weight with a hook load can be below the top of the envelope graph. */
+export function describeAttachedLimit({ envelopeChart }: Manifest): string | undefined {
+  return envelopeChart.series.some(({ kind }) => kind === 'attached')
+    ? 'With the load attached, the OGE max weight is also a weight limit.'
+    : undefined;
 }
 
 export function formatResultFigure({ figure }: ResultRow): string {

@@ -19,6 +19,8 @@ import { SentManifestList } from './SentManifestList';
 import { useSendManifest } from './useSendManifest';
 import { useSentManifests } from './useSentManifests';
 
+const INPUT_SCREEN_NAMES = ['Loading', 'Performance', 'E6B'] as const;
+
 export function ManifestScreen({ navigation }: ScreenProps<'Manifest'>) {
   const store = useAppStore();
   const evaluation = useFlightEvaluation();
@@ -38,7 +40,10 @@ export function ManifestScreen({ navigation }: ScreenProps<'Manifest'>) {
             icon="file-document-alert-outline"
             title="Correct this to see the manifest"
             message={summary.notices.map(notice => notice.message).join('\n')}
-            actions={[{ label: 'Open Loading', onPress: () => navigation.replace('Loading') }]}
+            actions={INPUT_SCREEN_NAMES.map(screenName => ({
+              label: `Open ${screenName}`,
+              onPress: () => navigation.replace(screenName),
+            }))}
           />
         </ScrollContent>
       </>

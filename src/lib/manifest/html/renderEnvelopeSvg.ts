@@ -18,8 +18,13 @@ const MARKER_RADII = { takeoff: 5, landing: 4.5, zeroFuel: 2 };
 
 const { text: ink, textSecondary, outline, surface, error } = LIGHT_COLORS;
 
+/** The stroke keeps the text legible over grid lines. */
 function renderLabel(text: string, { x, y }: Point, color = textSecondary): Markup {
-  return html`<text x="${x}" y="${y}" dy="0.35em" fill="${color}">${text}</text>`;
+  return html`
+    <g stroke="${surface}" stroke-width="3" stroke-linejoin="round" paint-order="stroke">
+      <text x="${x}" y="${y}" dy="0.35em" fill="${color}">${text}</text>
+    </g>
+  `;
 }
 
 function renderGrid({ plot: { area }, xTicks, yTicks }: EnvelopeGeometry): Markup[] {
@@ -63,9 +68,7 @@ function renderSeries(series: SeriesGeometry): Markup {
       <path d="${series.burnPath}" />
       ${series.markers.map(renderMarker).reverse()}
     </g>
-    <g stroke="${surface}" stroke-width="4" stroke-linejoin="round" paint-order="stroke">
-      ${renderLabel(series.limitLabel.text, series.limitLabel.center)}
-    </g>
+    ${renderLabel(series.limitLabel.text, series.limitLabel.center)}
   `;
 }
 

@@ -1,6 +1,6 @@
-import { upperFirst } from 'es-toolkit';
 import type { Manifest } from '../manifest';
 import {
+  describeAttachedLimit,
   describePreparation,
   formatFlightIdentity,
   formatVerdict,
@@ -33,7 +33,7 @@ function renderHeader(manifest: Manifest): Markup {
         <h1>${manifest.registration} <span>· ${manifest.flightName}</span></h1>
       </div>
       <p class="verdict ${manifest.isChecked ? status : 'not-checked'}">
-        <b>${message}</b>${upperFirst(detail)}
+        <b>${message}</b>${detail}
       </p>
     </header>
     ${renderEntries([...getFlightEntries(manifest), ...manifest.helicopter])}
@@ -67,6 +67,7 @@ function renderStates(manifest: Manifest): Markup {
       <div class="columns">
         ${renderStateTable(manifest)} ${renderEnvelopeSvg(manifest.envelopeChart, CHART_SIZE)}
       </div>
+      <p class="footnotes">${describeAttachedLimit(manifest)}</p>
     </section>
   `;
 }

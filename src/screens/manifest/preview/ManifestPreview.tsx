@@ -7,7 +7,11 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { NoticeList } from '../../../components/status/NoticeList';
 import type { Entry, Manifest } from '../../../lib/manifest/manifest';
-import { describePreparation, SECTION_TITLES } from '../../../lib/manifest/manifestText';
+import {
+  describeAttachedLimit,
+  describePreparation,
+  SECTION_TITLES,
+} from '../../../lib/manifest/manifestText';
 import { EntryGrid } from './EntryGrid';
 import { LoadItem } from './LoadItem';
 import { ResultItem } from './ResultItem';
@@ -30,7 +34,7 @@ function Overview({ manifest, children }: PropsWithChildren<{ manifest: Manifest
       <TitleCard manifest={manifest} />
       {manifest.notices.length > 0 && <NoticeList notices={manifest.notices} />}
       {children}
-      <Section title={SECTION_TITLES.states}>
+      <Section title={SECTION_TITLES.states} footnote={describeAttachedLimit(manifest)}>
         <Card>
           <EnvelopeChart data={manifest.envelopeChart} height={CHART_HEIGHT} />
         </Card>

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -6,49 +7,50 @@ import { formatContent, getFlightEntries } from '../../../lib/manifest/manifestT
 import { useColors } from '../../../lib/theme/ColorsContext';
 import { SPACING } from '../../../lib/theme/metrics';
 
+function CaptionedValue({ caption, children }: PropsWithChildren<{ caption: string }>) {
+  return (
+    <View accessible style={styles.entry}>
+      <AppText preset="caption" color="onBrandSecondary">
+        {caption}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
 export function TitleCard({ manifest }: { manifest: Manifest }) {
   const colors = useColors();
   const [takeoff] = manifest.states;
   return (
     <Card style={{ backgroundColor: colors.brand }}>
-      <View>
-        <View style={styles.row}>
-          <View accessible>
-            <AppText preset="caption" color="onBrandSecondary">
-              Load manifest
-            </AppText>
+      <View style={styles.row}>
+        <CaptionedValue caption="Load manifest">
+          <AppText preset="result" color="onBrand">
+            {manifest.registration}
+          </AppText>
+          <AppText preset="label" color="onBrand">
+            {manifest.flightName}
+          </AppText>
+        </CaptionedValue>
+        {takeoff && (
+          <CaptionedValue caption={takeoff.label}>
             <AppText preset="result" color="onBrand">
-              {manifest.registration}
+              {takeoff.weight.actual.text}
+              <AppText
+                preset="unit"
+                color="onBrandSecondary"
+              >{` ${takeoff.weight.actual.unit}`}</AppText>
             </AppText>
-          </View>
-          {takeoff && (
-            <View accessible style={styles.entry}>
-              <AppText preset="caption" color="onBrandSecondary">
-                {takeoff.label}
-              </AppText>
-              <AppText preset="result" color="onBrand">
-                {takeoff.weight.actual.text}
-                <AppText preset="unit" color="onBrandSecondary">
-                  {` ${takeoff.weight.actual.unit}`}
-                </AppText>
-              </AppText>
-            </View>
-          )}
-        </View>
-        <AppText preset="label" color="onBrand">
-          {manifest.flightName}
-        </AppText>
+          </CaptionedValue>
+        )}
       </View>
       <View style={[styles.row, styles.entries, { borderColor: colors.brandAccent }]}>
         {getFlightEntries(manifest).map(({ label, content }) => (
-          <View key={label} accessible style={styles.entry}>
-            <AppText preset="caption" color="onBrandSecondary">
-              {label}
-            </AppText>
+          <CaptionedValue key={label} caption={label}>
             <AppText preset="label" color="onBrand">
               {formatContent(content)}
             </AppText>
-          </View>
+          </CaptionedValue>
         ))}
       </View>
     </Card>
