@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getStations } from '../aircraft/stations';
 import { timestampSchema } from '../records/fieldSchemas';
 import { flightSchema } from '../records/flight';
 import { helicopterSchema } from '../records/helicopter';
@@ -22,6 +23,22 @@ function createRecordListSchema<T extends { id: string }>(recordSchema: z.ZodTyp
   });
 }
 
+function hasDistinctValues(values: string[]): boolean {
+  return new Set(values).size === values.length;
+}
+
+/** A repeated id, as after a copy and paste in an editor, would apply a load at the wrong arm. */
+const fileHelicopterSchema = helicopterSchema
+  .refine(({ equipment }) => hasDistinctValues(equipment.map(({ id }) => id)), {
+    path: ['equipment'],
+  })
+  .refine(
+    helicopter => hasDistinctValues(getStations(helicopter).map(station => station.stationId)),
+    {
+      path: ['customStations'],
+    },
+  );
+
 /** The fields that every version of the file has. */
 export const fileHeaderSchema = z.object({
   format: z.literal(FILE_FORMAT),
@@ -36,7 +53,7 @@ export const dataFileSchema = z.object({
   /** Null in the export of a flight or helicopter, as is workingCopy. */
   settings: settingsSchema.nullable(),
   workingCopy: workingCopySchema.nullable(),
-  helicopters: createRecordListSchema(helicopterSchema),
+  helicopters: createRecordListSchema(fileHelicopterSchema),
   flights: createRecordListSchema(flightSchema),
   sentManifests: createRecordListSchema(sentManifestSchema),
   /** rawText is null when the read itself failed. */

@@ -10,7 +10,7 @@ import type { DataFile } from './dataFile';
 import { formatRecordCounts } from './recordCounts';
 import { findFlightToActivate } from './restoreSettings';
 
-const MAX_LISTED_RECORD_COUNT = 4;
+const MAX_LISTED_FLIGHT_COUNT = 3;
 
 const RELATION_ORDER: Relation[] = [
   'storedIsNewer',
@@ -25,7 +25,7 @@ const RELATION_ORDER: Relation[] = [
 export interface PreviewGroup {
   relation: Relation;
   countsText: string;
-  /** The first few records. */
+  /** Every helicopter, and the first few flights. */
   lines: string[];
 }
 
@@ -61,8 +61,8 @@ function createGroup(comparison: FileComparison, relation: Relation): PreviewGro
   }
   const lines = [
     ...helicopters.map(describeHelicopter),
-    ...flights.slice(0, MAX_LISTED_RECORD_COUNT).map(describeFlight),
-  ].slice(0, MAX_LISTED_RECORD_COUNT);
+    ...flights.slice(0, MAX_LISTED_FLIGHT_COUNT).map(describeFlight),
+  ];
   if (namedCount > lines.length) {
     lines.push(`and ${formatNumber(namedCount - lines.length)} more`);
   }
@@ -107,6 +107,8 @@ export function createImportPreview(
       file.partCount > 1 &&
         `This is part ${file.partNumber} of ${file.partCount}. Import every part, in any order.`,
       ...describeRepeatedRegistrations(state, comparison),
+      comparison.helicopters.some(({ relation }) => relation === 'fileIsNewer') &&
+        'Flights that were checked with a helicopter’s old data return to draft.',
       editedFlight &&
         !restoresUnsavedEdits &&
         `The file’s unsaved edits to “${editedFlight.name}” are skipped, so that what is open on this phone stays as it is.`,

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import { buildFlight, buildHelicopter } from '../../../dev/samples/buildRecords';
+import {
+  buildEquipmentItem,
+  buildFlight,
+  buildHelicopter,
+} from '../../../dev/samples/buildRecords';
 import { buildFileText } from '../../../dev/testing/dataFiles';
 import { encodeRecord } from '../storage/recordCodec';
 import { describeRefusal } from './describeRefusal';
@@ -59,6 +63,15 @@ test('refuses two records with the same id', () => {
     kind: 'invalidValue',
     path: ['flights', 1, 'id'],
   });
+});
+
+test.each([
+  ['equipment', [buildEquipmentItem(), buildEquipmentItem()]],
+  ['customStations', [{ id: 'pilot', label: 'Pod', armLongM: 3, armLatM: 0, maxWeightKg: null }]],
+])('refuses a repeated id in a helicopter’s %s', (field, items) => {
+  const helicopters = [buildHelicopter({ [field]: items })];
+
+  expect(parseDataFile(buildFileText({ helicopters })).path).toEqual(['helicopters', 0, field]);
 });
 
 test('recovers the raw records that this version can read', () => {

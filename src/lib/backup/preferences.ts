@@ -6,6 +6,9 @@ import { formatQuantity } from '../units/format';
 /** What the user sets on the Settings screen. */
 const PREFERENCE_FIELDS = ['units', 'fuelDensityKgPerL', 'recipientEmail', 'colorScheme'] as const;
 
+/** Remembered from Loading. They move with the preferences. */
+const MEASURE_FIELDS = ['fuelMeasure', 'burnMeasure'] as const;
+
 export function haveSamePreferences(settings: Settings, otherSettings: Settings): boolean {
   return isEqual(pick(settings, PREFERENCE_FIELDS), pick(otherSettings, PREFERENCE_FIELDS));
 }
@@ -23,7 +26,7 @@ export function mergeSettings(
 ): Settings {
   return {
     ...settings,
-    ...pick(shouldReplacePreferences ? fileSettings : settings, PREFERENCE_FIELDS),
+    ...(shouldReplacePreferences && pick(fileSettings, [...PREFERENCE_FIELDS, ...MEASURE_FIELDS])),
     lastPilot: settings.lastPilot ?? fileSettings.lastPilot,
     mapViewport: settings.mapViewport ?? fileSettings.mapViewport,
   };

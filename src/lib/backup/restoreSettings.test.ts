@@ -3,6 +3,7 @@ import { buildFileText, importText } from '../../../dev/testing/dataFiles';
 import { launchStore } from '../../../dev/testing/launchStore';
 import { APP_VERSION } from '../appInfo';
 import { DEFAULT_SETTINGS } from '../records/settings';
+import { encodeRecord } from '../storage/recordCodec';
 import { editActiveFlight } from '../store/workingCopyActions';
 
 const storedRecords = { helicopters: [buildHelicopter()], flights: [buildFlight()] };
@@ -44,6 +45,24 @@ test('keeps the active flight and its unsaved edits', async () => {
     settings: { activeHelicopterId: 'helicopter-1', activeFlightId: 'flight-1' },
     workingCopy: { flight: { id: 'flight-1', fuelTakeoffKg: 222 } },
   });
+});
+
+test('keeps the stored edits of an active flight whose helicopter is unreadable', async () => {
+  const editsText = encodeRecord({ flight: buildFlight({ oatC: 30 }), invalidEntries: {} });
+  const rawEntries = { 'helicopter:helicopter-1': '{"sch', 'workingCopy:0': editsText };
+  const store = await launchStore({ ...storedRecords, rawEntries });
+
+  await importText(store, backupText);
+
+  expect(store.storage.entries.get('workingCopy:0')).toBe(editsText);
+});
+
+test('activates the backup’s flight when the stored ids name deleted records', async () => {
+  const store = await launchStore({ settings: { activeHelicopterId: 'x', activeFlightId: 'y' } });
+
+  await importText(store, backupText);
+
+  expect(store.getState().savedFlight).toEqual(otherFlight);
 });
 
 test('does not activate a flight of a helicopter that is not active', async () => {

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { flightSchema, type Flight } from '../records/flight';
-import type { WorkingCopy } from '../records/workingCopy';
+import { EMPTY_WORKING_COPY, type WorkingCopy } from '../records/workingCopy';
 import { getRecordKey } from '../storage/keys';
 import { readRecords } from '../storage/readRecords';
 import { writeRecords } from '../storage/writeRecords';
@@ -10,9 +10,21 @@ import { selectActiveHelicopter, selectHelicopter } from '../store/selectors';
 import type { DataFile } from './dataFile';
 import { mergeSettings } from './preferences';
 
+/** An active flight that could not be opened at launch counts: storage may hold its unsaved edits. */
+function hasActiveFlight({ settings, savedFlight, unreadableRecords }: AppState): boolean {
+  if (settings.activeFlightId === null || settings.activeHelicopterId === null) {
+    return false;
+  }
+  const activeKeys = [
+    getRecordKey('flight', settings.activeFlightId),
+    getRecordKey('helicopter', settings.activeHelicopterId),
+  ];
+  return savedFlight !== null || unreadableRecords.some(({ key }) => activeKeys.includes(key));
+}
+
 /** Returns the flight of file that an import activates. It never displaces an active record. */
 export function findFlightToActivate(state: AppState, file: DataFile): Flight | undefined {
-  if (!file.settings || state.settings.activeFlightId !== null) {
+  if (!file.settings || hasActiveFlight(state)) {
     return undefined;
   }
   const { activeFlightId, activeHelicopterId } = file.settings;
@@ -23,8 +35,8 @@ export function findFlightToActivate(state: AppState, file: DataFile): Flight | 
 }
 
 function getActiveHelicopterId(state: AppState, file: DataFile): string | null {
-  const { activeHelicopterId, activeFlightId } = state.settings;
-  if (selectActiveHelicopter(state) || activeFlightId !== null) {
+  const { activeHelicopterId } = state.settings;
+  if (selectActiveHelicopter(state) || hasActiveFlight(state)) {
     return activeHelicopterId;
   }
   const helicopterId = file.settings ? file.settings.activeHelicopterId : file.helicopters[0]?.id;
@@ -41,9 +53,9 @@ async function readImportedFlight(store: AppStore, fileFlight: Flight): Promise<
 }
 
 /** Returns the file's unsaved edits of savedFlight, which are a draft whatever the file says. */
-function getUnsavedEdits({ workingCopy }: DataFile, savedFlight: Flight): WorkingCopy | null {
+function getUnsavedEdits({ workingCopy }: DataFile, savedFlight: Flight): WorkingCopy {
   if (workingCopy?.flight?.id !== savedFlight.id) {
-    return null;
+    return EMPTY_WORKING_COPY;
   }
   const { helicopterId } = savedFlight;
   return { ...workingCopy, flight: { ...workingCopy.flight, helicopterId, status: 'draft' } };
@@ -67,7 +79,7 @@ export async function restoreSettings(
     activeHelicopterId: getActiveHelicopterId(state, file),
     activeFlightId: flight?.id ?? state.settings.activeFlightId,
   };
-  if (isEqual(settings, state.settings)) {
+  if (!flight && isEqual(settings, state.settings)) {
     return;
   }
   await writeRecords(store.storage, {

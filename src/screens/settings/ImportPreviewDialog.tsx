@@ -22,7 +22,7 @@ import { IconRow } from './IconRow';
 const REASONS: Record<Relation, string | null> = {
   notStored: null,
   fileIsNewer: 'The file’s copy is newer.',
-  storedIsNewer: 'This phone’s copy is different, and the file’s is not newer.',
+  storedIsNewer: 'The file’s copy differs, but is not newer.',
   storedHasUnsavedEdits: 'It has unsaved edits. Save or discard them, then import again.',
   storedIsUnreadable:
     'This phone’s copy cannot be read, and is never overwritten. To replace it: back up, reset, then import both files.',

@@ -2,7 +2,6 @@ import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { NumberField } from '../../components/fields/NumberField';
 import { SegmentedControl } from '../../components/fields/SegmentedControl';
-import { TextField } from '../../components/fields/TextField';
 import { Section } from '../../components/Section';
 import type { Settings } from '../../lib/records/settings';
 import { runWithRetry } from '../../lib/store/runWithRetry';
@@ -39,10 +38,7 @@ export function PreferenceSections({ entries }: { entries: SettingsEntries }) {
 
   return (
     <>
-      <Section
-        title="New helicopters"
-        footnote="A helicopter that you already have keeps its own units and density."
-      >
+      <Section title="New helicopters" footnote="Existing helicopters keep their own.">
         <Card>
           <ChoiceField
             label="Default units"
@@ -57,24 +53,6 @@ export function PreferenceSections({ entries }: { entries: SettingsEntries }) {
             value={entries.densityInput ?? settings.fuelDensityKgPerL}
             onChange={entries.setDensityInput}
             onFocusChange={entries.saveValidEntries}
-          />
-        </Card>
-      </Section>
-      <Section title="Email">
-        <Card>
-          <TextField
-            label="Recipient email"
-            hint="Filled in when you send a manifest or a backup."
-            value={entries.emailText ?? settings.recipientEmail}
-            error={entries.shownEmailError}
-            onChange={entries.setEmailText}
-            onBlur={entries.saveValidEntries}
-            inputProps={{
-              autoCapitalize: 'none',
-              autoComplete: 'email',
-              keyboardType: 'email-address',
-              placeholder: 'Optional',
-            }}
           />
         </Card>
       </Section>

@@ -9,6 +9,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { APP_NAME, APP_VERSION } from '../../lib/appInfo';
 import type { ScreenProps } from '../../navigation/routes';
+import { EmailSection } from './EmailSection';
 import { PreferenceSections } from './PreferenceSections';
 import { useBackup } from './useBackup';
 import { useImport } from './useImport';
@@ -34,24 +35,41 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     action();
   }
 
-  const dataSections = (
+  const leadingSections = (
     <>
       <Section
         title="Your data"
-        footnote={`${APP_NAME} keeps your records on this phone only, and the phone’s own backup leaves them out. Send yourself a backup regularly.`}
+        footnote="Your records are on this phone only, and its own cloud backup leaves them out. Back up regularly."
       >
         <RowGroup>
           <LinkRow
             icon="email-outline"
-            label="Send a backup"
+            label="Email a backup"
             caption="Helicopters, flights and sent manifests"
             onPress={() => saveEntriesThenRun(sendBackup)}
           />
           <LinkRow
-            icon="file-import-outline"
+            icon="tray-arrow-down"
             label="Import a file"
             caption="A backup, a helicopter or a flight"
             onPress={() => saveEntriesThenRun(startImport)}
+          />
+        </RowGroup>
+      </Section>
+      <EmailSection entries={entries} />
+    </>
+  );
+
+  const trailingSections = (
+    <>
+      <PreferenceSections entries={entries} />
+      <Section title={APP_NAME}>
+        <RowGroup>
+          <LinkRow
+            icon="information-outline"
+            label="About"
+            caption={`Version ${APP_VERSION}, disclaimer and sources`}
+            onPress={() => saveEntriesThenRun(() => navigation.navigate('About'))}
           />
           <LinkRow
             icon="trash-can-outline"
@@ -61,22 +79,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
         </RowGroup>
       </Section>
-      <Section title={APP_NAME}>
-        <RowGroup>
-          <LinkRow
-            icon="information-outline"
-            label="About"
-            caption={`Version ${APP_VERSION}, disclaimer and sources`}
-            onPress={() => saveEntriesThenRun(() => navigation.navigate('About'))}
-          />
-        </RowGroup>
-      </Section>
     </>
   );
 
   return (
     <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
-      <SplitContent leading={<PreferenceSections entries={entries} />} trailing={dataSections} />
+      <SplitContent leading={leadingSections} trailing={trailingSections} />
       {backupDialog}
       {importDialog}
       {resetDialog}

@@ -8,7 +8,7 @@ async function sendBackup(storageBehavior = 'succeed') {
   const services = await renderApp({ ...buildSampleFleet(2), settings });
   await pressButton('Settings');
   services.storage.behavior = storageBehavior;
-  await pressButton(/^Send a backup/);
+  await pressButton(/^Email a backup/);
   return services;
 }
 

@@ -1,6 +1,5 @@
-import { noop } from 'es-toolkit';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { BusyDialog } from '../../components/dialogs/BusyDialog';
 import { Dialog } from '../../components/dialogs/Dialog';
 import { useShowMessage } from '../../components/MessageProvider';
 import { compareDataFile } from '../../lib/backup/compareDataFile';
@@ -13,7 +12,6 @@ import type { DocumentPickerService } from '../../lib/services/documentPickerSer
 import { useServices } from '../../lib/services/ServicesContext';
 import type { AppStore } from '../../lib/store/appStore';
 import { useAppStore } from '../../lib/store/useAppStore';
-import { useColors } from '../../lib/theme/ColorsContext';
 import { formatCount } from '../../lib/units/format';
 import { ImportPreviewDialog } from './ImportPreviewDialog';
 
@@ -23,6 +21,8 @@ type ImportStep =
   | { kind: 'preview'; file: DataFile; preview: ImportPreview }
   | { kind: 'writeFailed'; file: DataFile; options: ImportOptions }
   | { kind: 'checksFailed'; failedCheckCount: number };
+
+const OPEN_FAILED_STEP: ImportStep = { kind: 'refused', refusal: { kind: 'failed' } };
 
 /** Returns null when the user cancels the picker. */
 async function pickFile(
@@ -34,7 +34,7 @@ async function pickFile(
     return { kind: 'refused', refusal: pickResult };
   }
   if (pickResult.kind !== 'picked') {
-    return pickResult.kind === 'failed' ? { kind: 'refused', refusal: { kind: 'failed' } } : null;
+    return pickResult.kind === 'failed' ? OPEN_FAILED_STEP : null;
   }
   const parseResult = parseDataFile(pickResult.text);
   if (parseResult.kind !== 'file') {
@@ -53,14 +53,13 @@ async function pickFile(
 export function useImport() {
   const store = useAppStore();
   const { documentPicker } = useServices();
-  const colors = useColors();
   const showMessage = useShowMessage();
   const [step, setStep] = useState<ImportStep | null>(null);
   const closeDialog = () => setStep(null);
 
   async function startImport(): Promise<void> {
     setStep({ kind: 'busy', title: 'Reading the file' });
-    setStep(await pickFile(store, documentPicker));
+    setStep(await pickFile(store, documentPicker).catch(() => OPEN_FAILED_STEP));
   }
 
   async function importFile(file: DataFile, options: ImportOptions): Promise<void> {
@@ -79,11 +78,7 @@ export function useImport() {
       case undefined:
         return null;
       case 'busy':
-        return (
-          <Dialog title={step.title} actions={[]} onDismiss={noop}>
-            <ActivityIndicator size="large" color={colors.primary} />
-          </Dialog>
-        );
+        return <BusyDialog title={step.title} />;
       case 'refused': {
         const { title, message } = describeRefusal(step.refusal);
         return (

@@ -44,7 +44,7 @@ export function useReset(sendBackup: () => Promise<BackupOutcome>) {
   const resetDialog = question && (
     <Dialog
       title="Reset all data?"
-      message="This cannot be undone. Without a backup, you lose for good:"
+      message="This cannot be undone. It erases:"
       onDismiss={closeDialog}
       actions={[
         { label: 'Cancel', onPress: closeDialog },

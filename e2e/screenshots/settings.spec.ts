@@ -1,0 +1,65 @@
+import { buildSampleFleet, SURVEY_HELICOPTER } from '../../dev/samples/sampleFleet';
+import { buildFileText } from '../../dev/testing/dataFiles';
+import { DEFAULT_SETTINGS } from '../../src/lib/records/settings';
+import { captureState } from '../support/captureState';
+import { getButton, getField } from '../support/preview';
+import { openSettings, pickImportFile } from '../support/settings';
+
+const fleet = buildSampleFleet(16);
+const settings = { ...DEFAULT_SETTINGS, recipientEmail: 'ops@example.com' };
+const backupText = buildFileText({ ...fleet, settings });
+
+async function openAbout(page) {
+  await openSettings(page, {});
+  await getButton(page, /^About/).click();
+}
+
+captureState('settings-default', page => openSettings(page, fleet));
+
+captureState('settings-invalid-email', async page => {
+  await openSettings(page, fleet);
+  await getField(page, 'Recipient email').fill('ops@example');
+  await getField(page, 'Recipient email').blur();
+});
+
+captureState('settings-restore-preview', async page => {
+  await openSettings(page, {});
+  await pickImportFile(page, backupText);
+});
+
+captureState('settings-restore-conflicts', async page => {
+  const { helicopters, flights } = buildSampleFleet(15);
+  const updatedAt = '2027-01-06T08:00:00.000Z';
+  await openSettings(page, {
+    helicopters: helicopters.with(0, { ...SURVEY_HELICOPTER, basicEmptyWeightKg: 1291, updatedAt }),
+    flights: flights.with(1, { ...flights[1], updatedAt: '2027-01-03T08:00:00.000Z' }),
+  });
+  await pickImportFile(page, backupText);
+});
+
+captureState('settings-restore-refused', async page => {
+  await openSettings(page, fleet);
+  await pickImportFile(page, backupText.slice(0, 2000));
+});
+
+captureState('settings-confirm-reset', async page => {
+  await openSettings(page, fleet);
+  await getButton(page, /^Reset all data/).click();
+});
+
+captureState('settings-about', openAbout);
+
+captureState('settings-about-sources', async page => {
+  await openAbout(page);
+  await page.getByText('Chart limits').scrollIntoViewIfNeeded();
+});
+
+captureState('settings-about-licences', async page => {
+  await openAbout(page);
+  await getButton(page, /IBM Plex Sans/).scrollIntoViewIfNeeded();
+});
+
+captureState('settings-about-licence-text', async page => {
+  await openAbout(page);
+  await getButton(page, /^MIT,/).click();
+});
