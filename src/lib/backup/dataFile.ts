@@ -11,12 +11,14 @@ export const FILE_FORMAT = 'hoverline';
 export const BYTES_PER_MB = 1_000_000;
 export const MAX_FILE_SIZE_BYTES = 40 * BYTES_PER_MB;
 
+const REPEATED_ID_MESSAGE = 'An id is used twice';
+
 function createRecordListSchema<T extends { id: string }>(recordSchema: z.ZodType<T>) {
   return z.array(recordSchema).superRefine((records, context) => {
     const ids = new Set<string>();
     records.forEach(({ id }, index) => {
       if (ids.has(id)) {
-        context.addIssue({ code: 'custom', path: [index, 'id'], message: `id=${id} is repeated` });
+        context.addIssue({ code: 'custom', path: [index, 'id'], message: REPEATED_ID_MESSAGE });
       }
       ids.add(id);
     });
@@ -30,12 +32,12 @@ function hasDistinctValues(values: string[]): boolean {
 /** A repeated id, as after a copy and paste in an editor, would apply a load at the wrong arm. */
 const fileHelicopterSchema = helicopterSchema
   .refine(({ equipment }) => hasDistinctValues(equipment.map(({ id }) => id)), {
-    path: ['equipment'],
+    path: ['equipment'], message: REPEATED_ID_MESSAGE,
   })
   .refine(
     helicopter => hasDistinctValues(getStations(helicopter).map(station => station.stationId)),
     {
-      path: ['customStations'],
+      path: ['customStations'], message: REPEATED_ID_MESSAGE,
     },
   );
 

@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { APP_NAME } from '../appInfo';
 import { formatNumber } from '../units/format';
 import { BYTES_PER_MB, MAX_FILE_SIZE_BYTES } from './dataFile';
@@ -6,6 +7,8 @@ import type { FileRefusal } from './parseDataFile';
 /** failed and tooLarge come from the document picker. */
 export type ImportRefusal =
   FileRefusal | { kind: 'failed' } | { kind: 'tooLarge'; sizeBytes: number };
+
+const MAX_DESCRIBED_ISSUE_COUNT = 2;
 
 const SECTION_LABELS: Record<string, string> = {
   settings: 'the settings',
@@ -24,6 +27,23 @@ function describePath(path: PropertyKey[]): string {
     return field;
   }
   return `${field} in ${typeof index === 'number' ? `${label} ${formatNumber(index + 1)}` : label}`;
+}
+
+function describeIssue(issue: z.core.$ZodIssue): string {
+  const field = describePath(issue.path);
+  switch (issue.code) {
+    case 'invalid_format':
+      return `${field} must be written like ${issue.format === 'date' ? '2027-07-14' : '2027-07-14T09:15:00Z'}.`;
+    case 'too_big':
+    case 'too_small':
+      return `${field} is ${issue.origin === 'string' ? 'empty or too long' : 'out of range'}.`;
+    case 'invalid_type':
+      return `${field} is missing or ${issue.expected === 'number' ? 'not a number' : 'of the wrong type'}.`;
+    case 'custom':
+      return `${field}: ${issue.message}.`;
+    default:
+      return `${field} is missing or has an unknown value.`;
+  }
 }
 
 function formatSize(sizeBytes: number): string {
@@ -63,7 +83,7 @@ export function describeRefusal(refusal: ImportRefusal): { title: string; messag
     case 'invalidValue':
       return {
         title: 'The file has an error',
-        message: `${describePath(refusal.path)} is missing, repeated or not valid. Ask for a new copy.`,
+        message: `${refusal.issues.slice(0, MAX_DESCRIBED_ISSUE_COUNT).map(describeIssue).join(' ')} Ask for a new copy.`,
       };
   }
 }

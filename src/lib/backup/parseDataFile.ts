@@ -9,8 +9,7 @@ import { dataFileSchema, FILE_FORMAT, fileHeaderSchema, type DataFile } from './
 
 export type FileRefusal =
   | { kind: 'empty' | 'wrongFormat' | 'invalidJson' | 'newerVersion' }
-  /** path leads from the top of the file to the first invalid value. */
-  | { kind: 'invalidValue'; path: PropertyKey[] };
+  | { kind: 'invalidValue'; issues: z.core.$ZodIssue[] };
 
 type ParseResult = { kind: 'file'; file: DataFile } | FileRefusal;
 
@@ -60,5 +59,5 @@ export function parseDataFile(fileText: string): ParseResult {
   const result = compileSchema(dataFileSchema).safeParse(json);
   return result.success
     ? { kind: 'file', file: recoverRecords(result.data) }
-    : { kind: 'invalidValue', path: result.error.issues[0]?.path ?? [] };
+    : { kind: 'invalidValue', issues: result.error.issues };
 }

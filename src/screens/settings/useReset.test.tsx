@@ -61,3 +61,15 @@ test('a relaunch after a reset is a first launch', async () => {
 
   expect(screen.getByText('Before you fly')).toBeOnTheScreen();
 });
+
+test('resets while the Flights list is mounted below Settings', async () => {
+  await renderApp({ ...buildSampleFleet(2), rawEntries: { 'flight:truncated': '{"sch' } });
+  await pressButton(/^Flights,/);
+  await pressButton(/could not be read/);
+  await pressButton('Back up in Settings');
+  await pressButton(/^Reset all data/);
+
+  await pressButton('Erase all');
+
+  expect(screen.getByText('Before you fly')).toBeOnTheScreen();
+});
