@@ -15,6 +15,10 @@ export interface WindTriangle {
   groundSpeedKt: number;
 }
 
+export function doesWindExceedAirspeed(speeds: { tasKt: number; windKt: number }): boolean {
+  return speeds.windKt >= speeds.tasKt;
+}
+
 /**
  * WCA = asin(windKt × sin(windFromDeg − trueTrackDeg) / tasKt). Returns null when windKt is at least
  * tasKt, so groundSpeedKt is always positive.
@@ -25,7 +29,7 @@ export function solveWindTriangle({
   windFromDeg,
   windKt,
 }: WindTriangleInput): WindTriangle | null {
-  if (windKt >= tasKt) {
+  if (doesWindExceedAirspeed({ tasKt, windKt })) {
     return null;
   }
   const windAngleRad = convertDegreesToRadians(windFromDeg - trueTrackDeg);

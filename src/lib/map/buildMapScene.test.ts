@@ -128,3 +128,15 @@ test('overlaps no label with another or with a reserved rectangle', () => {
     }),
   );
 });
+
+test("draws at most about 10,000 points in a tablet's view of the Patagonian fjords", () => {
+  const view = {
+    size: { width: 820, height: 800 },
+    viewport: { latitudeDeg: -53, longitudeDeg: -72, zoom: 7 },
+  };
+
+  const { baseMap } = buildMapScene({ mapData, view, overscanPt: 64 });
+
+  const pathData = baseMap.landPath + baseMap.coastlinePath + baseMap.lakePath + baseMap.borderPath;
+  expect(pathData.match(/\d+/g).length / 2).toBeLessThan(10000);
+});

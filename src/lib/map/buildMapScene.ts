@@ -1,7 +1,6 @@
-import { partition } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import { buildBaseMap, type BaseMap } from './buildBaseMap';
 import { buildGraticulePath } from './buildGraticulePath';
-import { getScaleBar, type ScaleBar } from './getScaleBar';
 import { layOutLabels, type LabeledPlace } from './layOutLabels';
 import type { MapData } from './mapData';
 import { buildSymbolPath } from './placeSymbols';
@@ -9,6 +8,12 @@ import { getWorldFrame, type MapView } from './projection';
 import { ROUTE_SAMPLE_SPACING_PT, type ScreenRoute } from './projectRoute';
 import { createSquare, getDrawingBounds, type Rectangle } from './screenGeometry';
 import { selectPlaces } from './selectPlaces';
+
+/** The E6B's overscan. It is small because Android draws each SVG into a bitmap of its full size. */
+export const OVERSCAN_PT = 64;
+
+/** In characters of path data: about 10,000 points. */
+const MAX_PATH_LENGTH = 50_000;
 
 export interface MapSceneInput {
   mapData: MapData;
@@ -35,7 +40,22 @@ export interface MapScene {
   townSymbolPath: string;
   /** To be stroked. */
   airfieldSymbolPath: string;
-  scaleBar: ScaleBar;
+}
+
+/** Uses the level of detail for the view's zoom, or the next coarser one if that is too dense. */
+function selectBaseMap({ geometryLevels }: MapData, view: MapView, bounds: Rectangle): BaseMap {
+  const { zoom } = view.viewport;
+  const [level, coarserLevel] = geometryLevels.filter(({ minZoom }) => minZoom <= zoom).reverse();
+  if (level === undefined) {
+    throw new RangeError(`No geometry level covers zoom=${zoom}`);
+  }
+  const frame = getWorldFrame(view);
+  const baseMap = buildBaseMap(level, frame, bounds);
+  const { landPath, coastlinePath, lakePath, borderPath } = baseMap;
+  const pathLength = sumBy([landPath, coastlinePath, lakePath, borderPath], path => path.length);
+  return pathLength > MAX_PATH_LENGTH && coarserLevel
+    ? buildBaseMap(coarserLevel, frame, bounds)
+    : baseMap;
 }
 
 export function buildMapScene({
@@ -46,13 +66,6 @@ export function buildMapScene({
   route,
 }: MapSceneInput): MapScene {
   const { viewport, size } = view;
-  const geometryLevel = mapData.geometryLevels
-    .filter(level => level.minZoom <= viewport.zoom)
-    .at(-1);
-  if (geometryLevel === undefined) {
-    throw new RangeError(`No geometry level covers zoom=${viewport.zoom}`);
-  }
-
   const frame = getWorldFrame(view);
   const bounds = getDrawingBounds(size, overscanPt);
   const places = mapData.placeLevels
@@ -69,12 +82,11 @@ export function buildMapScene({
   return {
     view,
     bounds,
-    baseMap: buildBaseMap(geometryLevel, frame, bounds),
+    baseMap: selectBaseMap(mapData, view, bounds),
     graticulePath: buildGraticulePath(frame, bounds),
     towns,
     airfields,
     townSymbolPath: buildSymbolPath(towns.filter(town => town.hasSymbol)),
     airfieldSymbolPath: buildSymbolPath(airfields),
-    scaleBar: getScaleBar(viewport),
   };
 }

@@ -5,7 +5,7 @@ import { unprojectFromScreen } from './projection';
 import { createSquare, getDistancePt, hasOverlap, type Point } from './screenGeometry';
 
 /** Half of the 44 pt touch target. */
-const HIT_RADIUS_PT = 22;
+export const HIT_RADIUS_PT = 22;
 
 export interface Airfield extends Coordinates {
   /** The identifier, or the name of an airfield that has none. */

@@ -2,72 +2,98 @@ import fc from 'fast-check';
 import {
   addPan,
   addPinch,
-  applyGestureTransform,
+  getFrameViewport,
   getGestureLimits,
-  IDENTITY_TRANSFORM,
+  getGestureTransform,
 } from './gestureTransform';
-import { projectToScreen, unprojectFromScreen } from './projection';
+import { getWorldFrame, projectToScreen, unprojectFromScreen } from './projection';
 import { MAX_ZOOM } from './viewport';
 
 const size = { width: 400, height: 512 };
 const view = { size, viewport: { latitudeDeg: -17, longitudeDeg: 179.8, zoom: 7 } };
-const limits = getGestureLimits(view);
+const drawnFrame = getWorldFrame(view);
+const limits = getGestureLimits(size);
 
-const pointArbitrary = fc.record({ x: fc.nat(size.width), y: fc.nat(size.height) });
 const changeArbitrary = fc.integer({ min: -400, max: 400 });
-const panArbitrary = fc.record({ changeX: changeArbitrary, changeY: changeArbitrary });
-const scaleChangeArbitrary = fc.integer({ min: 5, max: 100 }).map(value => value / 10);
 
-/** Returns where the position under point is drawn after the gesture. */
-function getRedrawnPoint(point, transform) {
-  const viewport = applyGestureTransform(view, transform);
-  return projectToScreen({ size, viewport }, unprojectFromScreen(view, point));
+/** A pan from start to end, then pinches about end, and the frame that they lead to. */
+const gestureArbitrary = fc
+  .record({
+    start: fc.record({ x: fc.nat(size.width), y: fc.nat(size.height) }),
+    pan: fc.record({ changeX: changeArbitrary, changeY: changeArbitrary }),
+    scaleChanges: fc.array(
+      fc.integer({ min: 5, max: 100 }).map(value => value / 10),
+      { maxLength: 3 },
+    ),
+  })
+  .map(({ start, pan, scaleChanges }) => {
+    const end = { x: start.x + pan.changeX, y: start.y + pan.changeY };
+    const frame = scaleChanges.reduce(
+      (result, scaleChange) =>
+        addPinch(result, { scaleChange, focalX: end.x, focalY: end.y }, limits),
+      addPan(drawnFrame, pan, limits),
+    );
+    return { start, end, frame };
+  });
+
+function matchPoint({ x, y }) {
+  return { x: expect.closeTo(x, 4), y: expect.closeTo(y, 4) };
 }
 
-test('keeps a position under the fingers through a pan and any pinches', () => {
-  const pinchesArbitrary = fc.array(scaleChangeArbitrary, { maxLength: 3 });
-
+test('the transform keeps a position under the fingers', () => {
   fc.assert(
-    fc.property(pointArbitrary, panArbitrary, pinchesArbitrary, (start, pan, scaleChanges) => {
-      const focalX = start.x + pan.changeX;
-      const focalY = start.y + pan.changeY;
+    fc.property(gestureArbitrary, ({ start, end, frame }) => {
+      const { translateX, translateY, scale } = getGestureTransform(drawnFrame, frame, size);
 
-      const transform = scaleChanges.reduce(
-        (result, scaleChange) => addPinch(result, { scaleChange, focalX, focalY }, limits),
-        addPan(IDENTITY_TRANSFORM, pan, limits),
+      expect({
+        x: 200 + (start.x - 200) * scale + translateX,
+        y: 256 + (start.y - 256) * scale + translateY,
+      }).toEqual(matchPoint(end));
+    }),
+  );
+});
+
+test('the redraw keeps a position under the fingers', () => {
+  fc.assert(
+    fc.property(gestureArbitrary, ({ start, end, frame }) => {
+      const redrawnView = { size, viewport: getFrameViewport(frame, size) };
+
+      expect(projectToScreen(redrawnView, unprojectFromScreen(view, start))).toEqual(
+        matchPoint(end),
       );
+    }),
+  );
+});
 
-      expect(getRedrawnPoint(start, transform)).toEqual({
-        x: expect.closeTo(focalX, 4),
-        y: expect.closeTo(focalY, 4),
+test('the redraw needs no transform, also after crossing the 180° meridian', () => {
+  fc.assert(
+    fc.property(gestureArbitrary, ({ frame }) => {
+      const redrawnFrame = getWorldFrame({ size, viewport: getFrameViewport(frame, size) });
+
+      expect(getGestureTransform(redrawnFrame, frame, size)).toEqual({
+        translateX: expect.closeTo(0, 4),
+        translateY: expect.closeTo(0, 4),
+        scale: expect.closeTo(1, 8),
       });
     }),
   );
 });
 
-test('adds one zoom level for a scale of 2', () => {
-  expect(applyGestureTransform(view, { ...IDENTITY_TRANSFORM, scale: 2 }).zoom).toBe(8);
+test.each([
+  [2, 8],
+  [1e6, MAX_ZOOM],
+  [1e-6, 1],
+])('scaleChange=%d leads from zoom 7 to zoom %d', (scaleChange, expectedZoom) => {
+  const { worldSizePt } = addPinch(drawnFrame, { scaleChange, focalX: 0, focalY: 0 }, limits);
+
+  expect(worldSizePt).toBe(256 * 2 ** expectedZoom);
 });
 
 test.each([
-  [1e6, 2 ** (MAX_ZOOM - 7)],
-  [1e-6, 1 / 64],
-])('limits scaleChange=%d to the zoom range', (scaleChange, expectedScale) => {
-  const { scale } = addPinch(IDENTITY_TRANSFORM, { scaleChange, focalX: 0, focalY: 0 }, limits);
+  [1000, 0],
+  [-1000, -512],
+])('stops changeY=%d at the edge of a 1,024 pt world', (changeY, expectedOriginY) => {
+  const frame = { originX: 0, originY: -256, worldSizePt: 1024 };
 
-  expect(scale).toBe(expectedScale);
-});
-
-test.each([
-  [1000, 256],
-  [-1000, -256],
-])('stops changeY=%d at the edge of a 1,024 pt world', (changeY, expectedTranslateY) => {
-  const worldLimits = getGestureLimits({
-    size,
-    viewport: { latitudeDeg: 0, longitudeDeg: 0, zoom: 2 },
-  });
-
-  const { translateY } = addPan(IDENTITY_TRANSFORM, { changeX: 0, changeY }, worldLimits);
-
-  expect(translateY).toBe(expectedTranslateY);
+  expect(addPan(frame, { changeX: 0, changeY }, limits).originY).toBe(expectedOriginY);
 });

@@ -1,85 +1,82 @@
 import type { MapViewport } from '../records/settings';
-import { getWorldFrame, unprojectFromScreen, type MapView } from './projection';
-import type { Point } from './screenGeometry';
+import {
+  getWorldSizePt,
+  getZoomForWorldSize,
+  unprojectFromFrame,
+  type WorldFrame,
+} from './projection';
+import type { Size } from './screenGeometry';
 import { clampViewport, getMinZoom, MAX_ZOOM } from './viewport';
-
-/**
- * Moves the drawn map during a gesture: a scale about the view's centre, then a translation. This is
- * the effect of the style `transform: [{ translateX }, { translateY }, { scale }]`.
- */
-export interface GestureTransform {
-  translateX: number;
-  translateY: number;
-  scale: number;
-}
-
-export const IDENTITY_TRANSFORM: GestureTransform = { translateX: 0, translateY: 0, scale: 1 };
 
 /** The viewport limits as plain numbers, for use on the UI thread. */
 export interface GestureLimits {
-  center: Point;
-  minScale: number;
-  maxScale: number;
-  /** Distances from the view's centre to the edges of the world, before the gesture. */
-  northExtentPt: number;
-  southExtentPt: number;
+  viewHeightPt: number;
+  minWorldSizePt: number;
+  maxWorldSizePt: number;
 }
 
-export function getGestureLimits(view: MapView): GestureLimits {
-  const { viewport, size } = view;
-  const { originY, worldSizePt } = getWorldFrame(view);
-  const center = { x: size.width / 2, y: size.height / 2 };
+export function getGestureLimits(size: Size): GestureLimits {
   return {
-    center,
-    minScale: 2 ** (getMinZoom(size) - viewport.zoom),
-    maxScale: 2 ** (MAX_ZOOM - viewport.zoom),
-    northExtentPt: center.y - originY,
-    southExtentPt: originY + worldSizePt - center.y,
+    viewHeightPt: size.height,
+    minWorldSizePt: getWorldSizePt(getMinZoom(size)),
+    maxWorldSizePt: getWorldSizePt(MAX_ZOOM),
   };
 }
 
-/** Adds a finger movement to transform. The map stops at the north and south edges of the world. */
+/** Moves frame with a finger. The map stops at the north and south edges of the world. */
 export function addPan(
-  { translateX, translateY, scale }: GestureTransform,
+  { originX, originY, worldSizePt }: WorldFrame,
   { changeX, changeY }: { changeX: number; changeY: number },
   limits: GestureLimits,
-): GestureTransform {
+): WorldFrame {
   'worklet';
-  const minTranslateY = limits.center.y - limits.southExtentPt * scale;
-  const maxTranslateY = limits.northExtentPt * scale - limits.center.y;
   return {
-    translateX: translateX + changeX,
-    translateY: Math.min(Math.max(translateY + changeY, minTranslateY), maxTranslateY),
+    originX: originX + changeX,
+    originY: Math.min(Math.max(originY + changeY, limits.viewHeightPt - worldSizePt), 0),
+    worldSizePt,
+  };
+}
+
+/** Scales frame by scaleChange, keeping the map still at the focal point. */
+export function addPinch(
+  frame: WorldFrame,
+  { scaleChange, focalX, focalY }: { scaleChange: number; focalX: number; focalY: number },
+  limits: GestureLimits,
+): WorldFrame {
+  'worklet';
+  const { originX, originY } = frame;
+  const worldSizePt = Math.min(
+    Math.max(frame.worldSizePt * scaleChange, limits.minWorldSizePt),
+    limits.maxWorldSizePt,
+  );
+  const shiftRatio = 1 - worldSizePt / frame.worldSizePt;
+  const movement = {
+    changeX: (focalX - originX) * shiftRatio,
+    changeY: (focalY - originY) * shiftRatio,
+  };
+  return addPan({ originX, originY, worldSizePt }, movement, limits);
+}
+
+/**
+ * Returns the transform that aligns a drawing made at drawnFrame with frame: a scale about the
+ * view's centre, then a translation to the nearest copy of the world.
+ */
+export function getGestureTransform(drawnFrame: WorldFrame, frame: WorldFrame, size: Size) {
+  'worklet';
+  const scale = frame.worldSizePt / drawnFrame.worldSizePt;
+  const centerX = size.width / 2;
+  const centerY = size.height / 2;
+  const offsetX = frame.originX + (centerX - drawnFrame.originX) * scale - centerX;
+  return {
+    translateX: offsetX - Math.round(offsetX / frame.worldSizePt) * frame.worldSizePt,
+    translateY: frame.originY + (centerY - drawnFrame.originY) * scale - centerY,
     scale,
   };
 }
 
-/** Multiplies the scale of transform by scaleChange, keeping the map still at the focal point. */
-export function addPinch(
-  transform: GestureTransform,
-  { scaleChange, focalX, focalY }: { scaleChange: number; focalX: number; focalY: number },
-  limits: GestureLimits,
-): GestureTransform {
-  'worklet';
-  const { translateX, translateY } = transform;
-  const scale = Math.min(Math.max(transform.scale * scaleChange, limits.minScale), limits.maxScale);
-  const shiftRatio = 1 - scale / transform.scale;
-  const movement = {
-    changeX: (focalX - limits.center.x - translateX) * shiftRatio,
-    changeY: (focalY - limits.center.y - translateY) * shiftRatio,
-  };
-  return addPan({ translateX, translateY, scale }, movement, limits);
-}
-
-/** Returns the viewport that shows without a transform what view shows under transform. */
-export function applyGestureTransform(
-  view: MapView,
-  { translateX, translateY, scale }: GestureTransform,
-): MapViewport {
-  const { viewport, size } = view;
-  const center = unprojectFromScreen(view, {
-    x: size.width / 2 - translateX / scale,
-    y: size.height / 2 - translateY / scale,
-  });
-  return clampViewport({ viewport: { ...center, zoom: viewport.zoom + Math.log2(scale) }, size });
+/** The inverse of getWorldFrame. */
+export function getFrameViewport(frame: WorldFrame, size: Size): MapViewport {
+  const center = unprojectFromFrame(frame, { x: size.width / 2, y: size.height / 2 });
+  const zoom = getZoomForWorldSize(frame.worldSizePt);
+  return clampViewport({ viewport: { ...center, zoom }, size });
 }

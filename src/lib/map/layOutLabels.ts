@@ -3,7 +3,13 @@ import { TEXT_PRESETS } from '../theme/typography';
 import { CollisionIndex } from './CollisionIndex';
 import { estimateTextWidthPt } from './estimateTextWidth';
 import { SYMBOL_RADIUS_PT } from './placeSymbols';
-import { createSquare, type Point, type Rectangle, type Size } from './screenGeometry';
+import {
+  createSquare,
+  isInsideView,
+  type Point,
+  type Rectangle,
+  type Size,
+} from './screenGeometry';
 import type { Place } from './selectPlaces';
 
 const { fontSize: FONT_SIZE_PT, lineHeight: LINE_HEIGHT_PT } = TEXT_PRESETS.tick;
@@ -43,10 +49,6 @@ function listLabelBounds({ x, y, kind, name }: Place, gapPt: number): Rectangle[
     { x: x - width / 2, y: y - offset - height, width, height },
     { x: x - width / 2, y: y + offset, width, height },
   ];
-}
-
-function isInsideView({ x, y, width, height }: Rectangle, size: Size): boolean {
-  return x >= 0 && y >= 0 && x + width <= size.width && y + height <= size.height;
 }
 
 function getSymbolBounds(place: Place): Rectangle {

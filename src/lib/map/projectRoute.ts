@@ -5,7 +5,13 @@ import type { Coordinates } from '../e6b/coordinates';
 import { getInitialBearingDeg } from '../e6b/greatCircle';
 import { clampLatitudeDeg } from './mercator';
 import { getWorldFrame, projectToScreen, type MapView } from './projection';
-import { getDistancePt, getDrawingBounds, type Point, type Rectangle } from './screenGeometry';
+import {
+  formatPolyline,
+  getDistancePt,
+  getDrawingBounds,
+  type Point,
+  type Rectangle,
+} from './screenGeometry';
 
 export const ROUTE_SAMPLE_SPACING_PT = 8;
 const CURVE_TOLERANCE_PT = 0.25;
@@ -55,10 +61,6 @@ function projectGreatCircle(view: MapView, ends: Coordinates[], bounds: Rectangl
     }),
   );
   return polylines;
-}
-
-function formatPolyline(points: Point[]): string {
-  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 }
 
 function sampleSegment([start, end]: [Point, Point]): Point[] {

@@ -47,10 +47,14 @@ export function projectToScreen(view: MapView, coordinates: Coordinates): Point 
   };
 }
 
-export function unprojectFromScreen(view: MapView, { x, y }: Point): Coordinates {
-  const { originX, originY, worldSizePt } = getWorldFrame(view);
+export function unprojectFromFrame(frame: WorldFrame, { x, y }: Point): Coordinates {
+  const { originX, originY, worldSizePt } = frame;
   return unprojectFromWorld({
     worldX: (x - originX) / worldSizePt,
     worldY: (y - originY) / worldSizePt,
   });
+}
+
+export function unprojectFromScreen(view: MapView, point: Point): Coordinates {
+  return unprojectFromFrame(getWorldFrame(view), point);
 }

@@ -13,12 +13,16 @@ export interface Size {
 export interface Rectangle extends Point, Size {}
 
 export function getDistancePt(first: Point, second: Point): number {
+  'worklet';
   return Math.hypot(second.x - first.x, second.y - first.y);
 }
 
+export function createRectangle(center: Point, { width, height }: Size): Rectangle {
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}
+
 export function createSquare(center: Point, radiusPt: number): Rectangle {
-  const sidePt = 2 * radiusPt;
-  return { x: center.x - radiusPt, y: center.y - radiusPt, width: sidePt, height: sidePt };
+  return createRectangle(center, { width: 2 * radiusPt, height: 2 * radiusPt });
 }
 
 /** Returns the rectangle of a view of the given size, extended by overscanPt on every side. */
@@ -31,6 +35,10 @@ export function getDrawingBounds({ width, height }: Size, overscanPt: number): R
   };
 }
 
+export function isInsideView({ x, y, width, height }: Rectangle, size: Size): boolean {
+  return x >= 0 && y >= 0 && x + width <= size.width && y + height <= size.height;
+}
+
 export function hasOverlap(first: Rectangle, second: Rectangle): boolean {
   return (
     first.x < second.x + second.width &&
@@ -38,4 +46,9 @@ export function hasOverlap(first: Rectangle, second: Rectangle): boolean {
     first.y < second.y + second.height &&
     second.y < first.y + first.height
   );
+}
+
+/** Returns SVG path data. */
+export function formatPolyline(points: Point[]): string {
+  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 }
