@@ -12,18 +12,14 @@ interface SplitContentProps {
 /** Two columns that scroll separately on a wide screen, and one column otherwise. */
 export function SplitContent({ leading, trailing }: SplitContentProps) {
   const { isWide } = useLayoutClass();
-  if (!isWide) {
-    return (
-      <ScrollContent>
-        {leading}
-        {trailing}
-      </ScrollContent>
-    );
-  }
+  // trailing keeps its position in the tree, so that its focus and state survive a rotation.
   return (
     <View style={styles.columns}>
-      <ScrollContent contentStyle={styles.leading}>{leading}</ScrollContent>
-      <ScrollContent contentStyle={styles.trailing}>{trailing}</ScrollContent>
+      {isWide && <ScrollContent contentStyle={styles.leading}>{leading}</ScrollContent>}
+      <ScrollContent contentStyle={isWide && styles.trailing}>
+        {!isWide && leading}
+        {trailing}
+      </ScrollContent>
     </View>
   );
 }
