@@ -3,11 +3,10 @@ import { Circle } from 'react-native-svg';
 import type { Size } from '../../lib/charts/geometry';
 import {
   createHoverGeometry,
-  createHoverTrace,
   createOatCurvePath,
-  CURVE_LABEL_FONT_SIZE,
   type HoverGeometry,
 } from '../../lib/charts/hoverGeometry';
+import { createHoverOverlay } from '../../lib/charts/hoverOverlay';
 import { createLinePath } from '../../lib/charts/plot';
 import type { FlightEvaluation } from '../../lib/flight/evaluateFlight';
 import { getHoverWeights } from '../../lib/flight/evaluateHover';
@@ -18,9 +17,9 @@ import { DISPLAY_UNITS } from '../../lib/units/displayUnits';
 import { formatNumber } from '../../lib/units/format';
 import { AltitudeAxes } from './AltitudeAxes';
 import { ChartCallout } from './ChartCallout';
-import { ChartLabel } from './ChartLabel';
 import { ChartLayer } from './ChartLayer';
 import { CHART_BOUNDARY_STYLE, ChartLine, type LineStyle } from './ChartLine';
+import { CurveLabel } from './CurveLabel';
 
 export const HOVER_LINE_STYLES = {
   curve: { color: 'textSecondary', width: 1 },
@@ -41,9 +40,6 @@ const CurvesLayer = memo(({ geometry }: { geometry: HoverGeometry }) => (
     <ChartLine path={geometry.curvesPath} {...HOVER_LINE_STYLES.curve} />
     <ChartLine path={createLinePath(geometry.grossLimitLine)} {...HOVER_LINE_STYLES.grossLimit} />
     <ChartLine path={createLinePath(geometry.weightLine)} {...HOVER_LINE_STYLES.weight} />
-    {geometry.curveLabels.map(({ text, center }) => (
-      <ChartLabel key={text} {...center} text={text} fontSize={CURVE_LABEL_FONT_SIZE} isStrong />
-    ))}
   </ChartLayer>
 ));
 
@@ -71,13 +67,16 @@ export function HoverChart({ width, height, evaluation, limitType }: HoverChartP
     [geometry, flight.oatC],
   );
   const hover = performance.results[HOVER_RESULT_NAMES[limitType]];
-  const trace = createHoverTrace(geometry, hover, flight);
+  const { trace, curveLabels } = createHoverOverlay(geometry, hover, flight);
 
   return (
     <>
       <CurvesLayer geometry={geometry} />
       <ChartLayer size={geometry.plot.size}>
         <ChartLine path={oatCurvePath} {...HOVER_LINE_STYLES.oatCurve} />
+        {curveLabels.map(({ text, center }) => (
+          <CurveLabel key={text} text={text} center={center} />
+        ))}
         {trace && (
           <>
             <ChartLine path={createLinePath(trace.points)} {...HOVER_LINE_STYLES.trace} />

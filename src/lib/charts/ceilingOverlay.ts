@@ -7,7 +7,7 @@ import { getCrosshairLines } from './crosshair';
 import type { Box, Point } from './geometry';
 import type { Plot } from './plot';
 import { estimateTextSize } from './positionLabels';
-import { downsamplePolyline, positionOptionalLabels } from './positionOptionalLabels';
+import { positionOptionalLabels } from './positionOptionalLabels';
 
 export const REGION_LABEL_FONT_SIZE = 12;
 const LABEL_INSET = { x: 4, y: 12 };
@@ -32,6 +32,13 @@ interface CeilingOverlayInputs {
   outOfChartRegion: CeilingRegion;
 }
 
+/** Keeps every tenth point and the last, so that a collision test has few segments. */
+function downsampleEdge({ polylines }: CeilingRegion): Point[][] {
+  return polylines.map(points =>
+    points.filter((_point, index) => index % COLLISION_STRIDE === 0 || index === points.length - 1),
+  );
+}
+
 function getCenterOffset(text: string): number {
   return LABEL_INSET.x + estimateTextSize(text, REGION_LABEL_FONT_SIZE).width / 2;
 }
@@ -43,7 +50,7 @@ function getCenterOffset(text: string): number {
 function requestHoverLabel(area: Box, limitPoints: Point[]) {
   const text = 'Can hover OGE';
   const x = area.left + getCenterOffset(text);
-  const centers = [1, 2, 3]
+  const centers = [1, 2, 0, 3]
     .map(rowIndex => ({ x, y: area.bottom - LABEL_INSET.y - rowIndex * LABEL_ROW_HEIGHT }))
     .filter(({ y }) => !limitPoints.some(point => point.x <= x && point.y >= y));
   return { kind: 'hover' as const, text, centers };
@@ -92,8 +99,6 @@ export function createCeilingOverlay({
 }: CeilingOverlayInputs): CeilingOverlay {
   const { helicopter, flight, performance } = evaluation;
   const crosshair = projectConditions(plot, flight);
-  const downsampleEdge = (region: CeilingRegion) =>
-    region.polylines.map(polyline => downsamplePolyline(polyline, COLLISION_STRIDE));
   const limitPolylines = downsampleEdge(hoverRegion);
   const polylines = [
     ...getCrosshairLines(plot.area, crosshair),

@@ -1,38 +1,31 @@
 import { PERFORMANCE_TABLES, type PerformanceTable } from '../aircraft/performanceTables';
-import type { HoverResult, HoverWeights } from '../flight/evaluateHover';
-import type { Conditions } from '../performance/atmosphere';
+import type { HoverWeights } from '../flight/evaluateHover';
 import { sampleChartBoundary } from '../performance/ceilingCurve';
 import { sampleHoverCurve, sampleHoverPath, type HoverSample } from '../performance/hoverCurve';
-import { getChartConditions } from '../performance/readChart';
 import type { Units } from '../records/fieldSchemas';
 import type { HoverLimitType } from '../records/flight';
 import type { AirIntake } from '../records/helicopter';
 import { DISPLAY_UNITS } from '../units/displayUnits';
-import { formatSignedNumber, formatWeight } from '../units/format';
+import { formatSignedNumber } from '../units/format';
 import { createAltitudePlot } from './altitudePlot';
-import { positionCallout, type Callout } from './callout';
 import type { Point, Size } from './geometry';
 import { createLinePath, projectPoint, type Plot } from './plot';
-import { downsamplePolyline, positionOptionalLabels } from './positionOptionalLabels';
 
-export const CURVE_LABEL_FONT_SIZE = 11;
-/** Leaves room for labels beside the curves, which end above 1,400 kg. */
-const MIN_AXIS_WEIGHT_KG = 1300;
+/** Every curve ends above this weight. */
+const MIN_AXIS_WEIGHT_KG = 1380;
 const AXIS_PADDING_KG = 40;
-/** From the upper end of a curve, in order of preference: left, above and right. */
-const CURVE_LABEL_OFFSETS: Point[] = [
-  { x: -14, y: 0 },
-  { x: -14, y: 5 },
-  { x: -14, y: 9 },
-  { x: -8, y: -8 },
-  { x: 10, y: -8 },
-  { x: 18, y: -2 },
-  { x: -30, y: 0 },
-];
-/** In samples, which are 100 ft apart. */
-const COLLISION_STRIDE = 20;
+/** Label positions along a curve, best first. Neighbouring curves alternate between the two lists. */
+const LABEL_FRACTIONS = {
+  even: [0.78, 0.66, 0.9, 0.54, 0.42, 0.3, 0.18],
+  odd: [0.9, 0.66, 0.54, 0.78, 0.42, 0.3, 0.18],
+};
 
-export interface HoverChartInputs extends HoverWeights {
+export interface CurvePosition extends Point {
+  /** The curve's direction at this point, clockwise from the x axis. */
+  angleDeg: number;
+}
+
+interface HoverChartInputs extends HoverWeights {
   airIntake: AirIntake;
   limitType: HoverLimitType;
   units: Units;
@@ -47,7 +40,7 @@ export interface HoverGeometry {
   curvesPath: string;
   /** Joins the upper ends of the curves, where the chart ends. */
   boundaryPath: string;
-  curveLabels: { text: string; center: Point }[];
+  curveLabelRequests: { text: string; centers: CurvePosition[] }[];
   weightLine: Point[];
   grossLimitLine: Point[];
 }
@@ -67,11 +60,14 @@ function createVerticalLine(projection: HoverProjection, weightKg: number): Poin
     .map(pressureAltitudeFt => projectWeight(projection, { weightKg, pressureAltitudeFt }));
 }
 
-function requestCurveLabel(oatC: number, points: Point[]) {
-  const centers = points
-    .slice(-1)
-    .flatMap(end => CURVE_LABEL_OFFSETS.map(({ x, y }) => ({ x: end.x + x, y: end.y + y })));
-  return { text: formatSignedNumber(oatC), centers };
+/** points runs from right to left, against the direction of text. */
+function listLabelPositions(points: Point[], curveIndex: number): CurvePosition[] {
+  return LABEL_FRACTIONS[curveIndex % 2 === 0 ? 'even' : 'odd'].flatMap(fraction => {
+    const [right, left] = points.slice(Math.floor(fraction * (points.length - 1)));
+    return right && left
+      ? [{ ...right, angleDeg: (Math.atan2(right.y - left.y, right.x - left.x) * 180) / Math.PI }]
+      : [];
+  });
 }
 
 /** The weight axis covers the flight's weight, so that one beyond the chart stays visible. */
@@ -89,34 +85,22 @@ export function createHoverGeometry(
 
   const curves = (table.axes[1] ?? [])
     .map(oatC => ({ oatC, points: sampleHoverCurve(table, oatC).map(projectSample) }))
-    .filter(curve => curve.points.length > 1)
-    .reverse();
+    .filter(curve => curve.points.length > 1);
   const boundary = sampleHoverPath(table, sampleChartBoundary(airIntake).reverse()).map(
     projectSample,
   );
-  const weightLine = createVerticalLine(projection, weightKg);
-  const grossLimitLine = createVerticalLine(projection, maxGrossWeightKg);
   return {
     plot,
     table,
     units,
     curvesPath: curves.map(curve => createLinePath(curve.points)).join(''),
     boundaryPath: createLinePath(boundary),
-    curveLabels: positionOptionalLabels(
-      curves.map(({ oatC, points }) => requestCurveLabel(oatC, points)),
-      {
-        fontSize: CURVE_LABEL_FONT_SIZE - 2,
-        bounds: plot.area,
-        polylines: [
-          weightLine,
-          grossLimitLine,
-          boundary,
-          ...curves.map(curve => downsamplePolyline(curve.points, COLLISION_STRIDE)),
-        ],
-      },
-    ),
-    weightLine,
-    grossLimitLine,
+    curveLabelRequests: curves.map(({ oatC, points }, curveIndex) => ({
+      text: formatSignedNumber(oatC),
+      centers: listLabelPositions(points, curveIndex),
+    })),
+    weightLine: createVerticalLine(projection, weightKg),
+    grossLimitLine: createVerticalLine(projection, maxGrossWeightKg),
   };
 }
 
@@ -125,34 +109,4 @@ export function createOatCurvePath(geometry: HoverGeometry, oatC: number): strin
   return createLinePath(
     sampleHoverCurve(geometry.table, oatC).map(sample => projectWeight(geometry, sample)),
   );
-}
-
-interface HoverTrace {
-  /** From the altitude axis across to the OAT curve, then down to the weight axis. */
-  points: Point[];
-  corner: Point;
-  /** Its anchor is the chart weight on the weight axis. */
-  callout: Callout;
-}
-
-/** Returns null out of chart. A lower bound is traced to the end of the weight axis. */
-export function createHoverTrace(
-  geometry: HoverGeometry,
-  hover: HoverResult,
-  conditions: Conditions,
-): HoverTrace | null {
-  if (hover.kind === 'outOfChart') {
-    return null;
-  }
-  const { plot, table, units, weightLine, grossLimitLine } = geometry;
-  const weightKg = Math.min(hover.chartWeight.value, table.maxValue ?? Infinity);
-  const corner = projectWeight(geometry, { ...getChartConditions(conditions), weightKg });
-  const end = { x: corner.x, y: plot.area.bottom };
-  const points = [{ x: plot.area.left, y: corner.y }, corner, end];
-  const bound = hover.chartWeight.kind === 'lowerBound' ? '≥' : '';
-  const callout = positionCallout(`Chart ${bound}${formatWeight(weightKg, units, 'down')}`, end, {
-    bounds: plot.area,
-    polylines: [points, weightLine, grossLimitLine],
-  });
-  return { points, corner, callout };
 }

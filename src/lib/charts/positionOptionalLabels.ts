@@ -15,11 +15,15 @@ interface OptionalLabelRequest {
   centers: Point[];
 }
 
+type PositionedLabel<Label extends OptionalLabelRequest> = Label & {
+  center: Label['centers'][number];
+};
+
 /** Gives each label its first position that is clear of everything. A label with none is omitted. */
 export function positionOptionalLabels<Label extends OptionalLabelRequest>(
   labels: Label[],
   { fontSize, bounds, polylines, reservedBoxes = [] }: LabelConstraints,
-): (Label & { center: Point })[] {
+): PositionedLabel<Label>[] {
   const segments = polylines.flatMap(polyline => pairs(polyline));
   const occupiedBoxes = [...reservedBoxes];
   const isClear = (box: Box) =>
@@ -27,7 +31,7 @@ export function positionOptionalLabels<Label extends OptionalLabelRequest>(
     !occupiedBoxes.some(occupiedBox => doBoxesOverlap(box, occupiedBox)) &&
     !segments.some(([start, end]) => doesSegmentCrossBox(start, end, box));
 
-  const positionedLabels: (Label & { center: Point })[] = [];
+  const positionedLabels: PositionedLabel<Label>[] = [];
   for (const label of labels) {
     const size = estimateTextSize(label.text, fontSize);
     const center = label.centers.find(candidate => isClear(createBox(candidate, size)));
@@ -37,9 +41,4 @@ export function positionOptionalLabels<Label extends OptionalLabelRequest>(
     }
   }
   return positionedLabels;
-}
-
-/** Keeps every stride-th point and the last, so that a collision test has few segments. */
-export function downsamplePolyline(points: Point[], stride: number): Point[] {
-  return points.filter((_point, index) => index % stride === 0 || index === points.length - 1);
 }

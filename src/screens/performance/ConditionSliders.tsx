@@ -33,7 +33,8 @@ interface ConditionSliderProps extends ConditionSlidersProps {
 }
 
 const ConditionSlider = memo(({ name, value, caption, onEditValue }: ConditionSliderProps) => {
-  const { isNarrow, isLargeText } = useLayoutClass();
+  const { isNarrow, isPhoneLandscape, isLargeText } = useLayoutClass();
+  const isCompact = isNarrow || isPhoneLandscape || isLargeText;
   const boxStyle = useInputBoxStyle({});
   const setConditions = useSetConditions();
   const setIsDragging = useSetIsDragging();
@@ -45,9 +46,9 @@ const ConditionSlider = memo(({ name, value, caption, onEditValue }: ConditionSl
 
   return (
     <View>
-      <View style={!isLargeText && styles.header}>
+      <View style={[styles.header, !isLargeText && styles.inlineHeader]}>
         <View style={isLargeText ? styles.inlineLabels : styles.stackedLabels}>
-          <AppText preset={isNarrow || isLargeText ? 'captionStrong' : 'label'}>{label}</AppText>
+          <AppText preset={isCompact ? 'captionStrong' : 'label'}>{label}</AppText>
           <AppText preset={isLargeText ? 'tick' : 'caption'} color="textSecondary">
             {caption}
           </AppText>
@@ -64,7 +65,7 @@ const ConditionSlider = memo(({ name, value, caption, onEditValue }: ConditionSl
             aria-label={`${label}, ${valueText}`}
             accessibilityHint="Opens the keypad"
             onPress={() => onEditValue(name)}
-            style={[boxStyle, styles.value, isNarrow && styles.narrowValue]}
+            style={[boxStyle, styles.value, isCompact && styles.compactValue]}
           >
             <Figure preset="value" text={formatValue(value)} unit={format.unit.symbol} />
           </Touchable>
@@ -95,7 +96,7 @@ export function ConditionSliders({ onEditValue }: ConditionSlidersProps) {
   const { flight, performance } = useFlightEvaluation();
   const densityAltitudeFt = roundToStep(performance.densityAltitudeFt, DENSITY_ALTITUDE_STEP_FT);
   return (
-    <View>
+    <View style={styles.sliders}>
       <ConditionSlider
         name="pressureAltitudeFt"
         value={flight.pressureAltitudeFt}
@@ -113,7 +114,9 @@ export function ConditionSliders({ onEditValue }: ConditionSlidersProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  sliders: { marginBottom: -SPACING.sm },
+  header: { zIndex: 1 },
+  inlineHeader: { flexDirection: 'row', alignItems: 'center' },
   stackedLabels: { flex: 1 },
   inlineLabels: {
     flexDirection: 'row',
@@ -123,7 +126,7 @@ const styles = StyleSheet.create({
   },
   stepper: { flexDirection: 'row', gap: SPACING.xs },
   value: { flexGrow: 1, minWidth: 104, justifyContent: 'center' },
-  narrowValue: { minWidth: 84 },
-  // The slider's touch target is much taller than its track, so it may overlap the gaps around it.
-  track: { marginTop: -SPACING.xs, marginBottom: -SPACING.xs, zIndex: -1 },
+  compactValue: { minWidth: 84 },
+  // The slider's touch target is much taller than its track, so it extends behind the headers.
+  track: { marginVertical: -SPACING.xs },
 });

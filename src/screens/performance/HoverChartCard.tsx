@@ -1,10 +1,11 @@
-import { clamp } from 'es-toolkit';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChartFrame } from '../../components/charts/ChartFrame';
 import { ChartLegend } from '../../components/charts/ChartLegend';
 import { CHART_BOUNDARY_STYLE } from '../../components/charts/ChartLine';
 import { HOVER_LINE_STYLES, HoverChart } from '../../components/charts/HoverChart';
+import { SegmentedControl } from '../../components/fields/SegmentedControl';
+import { useLayoutClass } from '../../components/layout/useLayoutClass';
 import { PERFORMANCE_TABLES } from '../../lib/aircraft/performanceTables';
 import { getHoverCorrections } from '../../lib/flight/corrections';
 import { describeResults, RESULT_LABELS } from '../../lib/flight/describeResults';
@@ -17,35 +18,53 @@ import { formatConditions, formatTemperature, formatWeight } from '../../lib/uni
 import { Footnote, NegativeAltitudeNote } from './Footnote';
 import { getResultLabel } from './ResultFigure';
 import { ResultHeadline } from './ResultHeadline';
+import { useChartHeight } from './useChartHeight';
 
-/** The padding, the IGE and OGE control and the headline. */
-const RESERVED_HEIGHT = 130;
-const CHART_HEIGHT_RANGE = { min: 280, max: 480 };
+const CHART_HEIGHT_RANGE = { min: 210, max: 460 };
+const LIMIT_TYPE_OPTIONS = [
+  { value: 'ige', label: 'IGE' },
+  { value: 'oge', label: 'OGE' },
+] as const;
 
 interface HoverChartCardProps {
   limitType: HoverLimitType;
+  onLimitTypeChange: (limitType: HoverLimitType) => void;
   viewportHeight: number;
 }
 
-export function HoverChartCard({ limitType, viewportHeight }: HoverChartCardProps) {
+export function HoverChartCard({
+  limitType,
+  onLimitTypeChange,
+  viewportHeight,
+}: HoverChartCardProps) {
   const evaluation = useFlightEvaluation();
+  const chartHeight = useChartHeight(viewportHeight, CHART_HEIGHT_RANGE);
+  const { isLargeText } = useLayoutClass();
   const { helicopter, flight, weightBalance } = evaluation;
   const { units, airIntake } = helicopter;
   const resultName = HOVER_RESULT_NAMES[limitType];
   const description = describeResults(evaluation)[resultName];
-  const title = `${RESULT_LABELS[resultName]} at ${formatConditions(flight)}`;
+  const title = RESULT_LABELS[resultName];
   const { weightKg, maxGrossWeightKg } = getHoverWeights(weightBalance)[limitType];
 
   return (
     <Card style={styles.card}>
-      <ResultHeadline title={title} description={description} />
+      <View style={[styles.header, !isLargeText && styles.inlineHeader]}>
+        <View style={!isLargeText && styles.headline}>
+          <ResultHeadline title={title} description={description} />
+        </View>
+        <View style={!isLargeText && styles.limitTypes}>
+          <SegmentedControl
+            label="Hover limit"
+            options={LIMIT_TYPE_OPTIONS}
+            value={limitType}
+            onChange={onLimitTypeChange}
+          />
+        </View>
+      </View>
       <ChartFrame
-        summary={`Graph of hover weight against pressure altitude. ${getResultLabel(title, description)}`}
-        height={clamp(
-          viewportHeight - RESERVED_HEIGHT,
-          CHART_HEIGHT_RANGE.min,
-          CHART_HEIGHT_RANGE.max,
-        )}
+        summary={`Graph of hover weight against pressure altitude, read at ${formatConditions(flight)}. ${getResultLabel(title, description)}`}
+        height={chartHeight}
       >
         {size => <HoverChart {...size} evaluation={evaluation} limitType={limitType} />}
       </ChartFrame>
@@ -60,6 +79,7 @@ export function HoverChartCard({ limitType, viewportHeight }: HoverChartCardProp
             label: `Gross limit ${formatWeight(maxGrossWeightKg, units)}`,
             lineStyle: HOVER_LINE_STYLES.grossLimit,
           },
+          { label: 'Chart reading', lineStyle: HOVER_LINE_STYLES.trace },
           { label: 'Every 10 °C', lineStyle: HOVER_LINE_STYLES.curve },
           { label: 'Chart ends', lineStyle: CHART_BOUNDARY_STYLE },
         ]}
@@ -77,4 +97,10 @@ export function HoverChartCard({ limitType, viewportHeight }: HoverChartCardProp
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+  header: { gap: SPACING.sm },
+  inlineHeader: { flexDirection: 'row', alignItems: 'center' },
+  headline: { flex: 1 },
+  limitTypes: { width: 92 },
+});

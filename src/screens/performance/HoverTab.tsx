@@ -1,13 +1,7 @@
 import { useState } from 'react';
-import { SegmentedControl } from '../../components/fields/SegmentedControl';
 import { useFlightEvaluation } from '../../lib/store/useFlightEvaluation';
 import { HoverChartCard } from './HoverChartCard';
 import { PayloadTable } from './PayloadTable';
-
-const LIMIT_TYPE_OPTIONS = [
-  { value: 'ige', label: 'IGE' },
-  { value: 'oge', label: 'OGE' },
-] as const;
 
 export function HoverTab({ viewportHeight }: { viewportHeight: number }) {
   const { flight } = useFlightEvaluation();
@@ -15,13 +9,11 @@ export function HoverTab({ viewportHeight }: { viewportHeight: number }) {
   const [limitType, setLimitType] = useState(flight.hoverLimitType);
   return (
     <>
-      <SegmentedControl
-        label="Hover chart"
-        options={LIMIT_TYPE_OPTIONS}
-        value={limitType}
-        onChange={setLimitType}
+      <HoverChartCard
+        limitType={limitType}
+        onLimitTypeChange={setLimitType}
+        viewportHeight={viewportHeight}
       />
-      <HoverChartCard limitType={limitType} viewportHeight={viewportHeight} />
       <PayloadTable limitType={limitType} />
     </>
   );

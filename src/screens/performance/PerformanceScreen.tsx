@@ -13,6 +13,7 @@ import { summarizeLoadingViolations } from '../../lib/flight/summarizeLoadingVio
 import type { ConditionName } from '../../lib/performance/snapConditions';
 import { useAppState } from '../../lib/store/useAppStore';
 import { useFlightEvaluation } from '../../lib/store/useFlightEvaluation';
+import { SPACING } from '../../lib/theme/metrics';
 import { CeilingTab } from './CeilingTab';
 import { ChartBasis } from './ChartBasis';
 import { ConditionSliders } from './ConditionSliders';
@@ -26,13 +27,13 @@ import { ResultsTab } from './ResultsTab';
 import { useForecastFill } from './useForecastFill';
 
 const TAB_NAMES = ['Results', 'OGE ceiling', 'Hover chart'] as const;
-const SIDE_COLUMN_WIDTH = 348;
+const SIDE_COLUMN_WIDTH = 364;
 
 export function PerformanceScreen() {
   const evaluation = useFlightEvaluation();
   const { flight, helicopter } = evaluation;
   const invalidEntries = useAppState(state => state.workingCopy.invalidEntries);
-  const { isWide, isNarrow, isLargeText } = useLayoutClass();
+  const { isWide, isPhoneLandscape, isNarrow, isLargeText } = useLayoutClass();
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const forecastFill = useForecastFill(flight);
   const [viewportSize, handleViewportLayout] = useElementSize();
@@ -71,29 +72,29 @@ export function PerformanceScreen() {
   }
 
   return (
-    <View style={[styles.fill, isWide && styles.columns]}>
-      <View style={styles.fill}>
+    <View style={styles.fill}>
+      {!(isPhoneLandscape && isKeyboardOpen) && (
         <TabBar names={TAB_NAMES} selectedName={tabName} onSelect={setTabName} />
-        {pinnedSummary && <LimitSummaryBanner summary={pinnedSummary} />}
-        <View style={styles.fill} onLayout={handleViewportLayout}>
-          <ScrollContent key={tabName} contentStyle={styles.tabContent}>
-            {renderTab()}
-          </ScrollContent>
-        </View>
-      </View>
-      {isWide && (
-        <View style={styles.sideColumn}>
-          <ScrollContent contentStyle={styles.sideContent}>
-            <Card>{sliders}</Card>
-            {sources}
-            <FlightOptions />
-          </ScrollContent>
-        </View>
       )}
+      {pinnedSummary && <LimitSummaryBanner summary={pinnedSummary} />}
+      <View style={styles.columns} onLayout={handleViewportLayout}>
+        <ScrollContent key={tabName} contentStyle={styles.content}>
+          {renderTab()}
+        </ScrollContent>
+        {isWide && (
+          <View style={styles.sideColumn}>
+            <ScrollContent contentStyle={[styles.content, styles.sideContent]}>
+              <Card style={styles.sliderCard}>{sliders}</Card>
+              {sources}
+              <FlightOptions />
+            </ScrollContent>
+          </View>
+        )}
+      </View>
       {!isWide && !isKeyboardOpen && (
         <BottomPanel>
           {!hasCompactPanel && sources}
-          <View style={styles.panelSliders}>{sliders}</View>
+          {sliders}
         </BottomPanel>
       )}
       {dialogName === 'elevation' && (
@@ -112,9 +113,9 @@ export function PerformanceScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  columns: { flexDirection: 'row' },
-  tabContent: { paddingVertical: 8, gap: 8 },
-  sideColumn: { width: SIDE_COLUMN_WIDTH, maxWidth: '50%' },
-  sideContent: { paddingVertical: 8, paddingHorizontal: 8, gap: 8 },
-  panelSliders: { marginBottom: -10 },
+  columns: { flex: 1, flexDirection: 'row' },
+  content: { paddingVertical: SPACING.sm, gap: SPACING.sm },
+  sideColumn: { width: SIDE_COLUMN_WIDTH, maxWidth: '48%' },
+  sideContent: { paddingLeft: 0 },
+  sliderCard: { paddingHorizontal: SPACING.md },
 });

@@ -10,16 +10,19 @@ interface ResultHeadlineProps {
   description: ResultDescription;
 }
 
-/** A result and its margin. Its height does not depend on the result, so a graph below it stays still. */
+/** A result and its margin, above a graph or a worked calculation. */
 export function ResultHeadline({ title, description }: ResultHeadlineProps) {
-  const { isNarrow, isLargeText } = useLayoutClass();
+  const { isNarrow, isPhoneLandscape, isLargeText } = useLayoutClass();
   return (
     <View accessible aria-label={getResultLabel(title, description)}>
       <AppText preset={isLargeText ? 'tick' : 'caption'} color="textSecondary">
         {title}
       </AppText>
       <View style={!isLargeText && styles.row}>
-        <ResultFigure figure={description.figure} isCompact={isNarrow || isLargeText} />
+        <ResultFigure
+          figure={description.figure}
+          isCompact={isNarrow || isPhoneLandscape || isLargeText}
+        />
         <View>
           <StatusChip status={description.status} text={description.marginText} />
         </View>
@@ -29,5 +32,10 @@ export function ResultHeadline({ title, description }: ResultHeadlineProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

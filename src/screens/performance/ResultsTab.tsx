@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../components/status/useAnnouncement';
@@ -41,9 +42,12 @@ function ComparedWeights() {
   }
   return (
     <View>
-      <ValueRow label="Margins against weight with hook load" value={ogeWeight} />
       <ValueRow
-        label="IGE against weight without it"
+        label={`Margins with ${formatWeight(flight.hookLoadKg, helicopter.units)} on the hook`}
+        value={ogeWeight}
+      />
+      <ValueRow
+        label="IGE margin without it"
         value={formatWeight(ige.weightKg, helicopter.units)}
       />
     </View>
@@ -62,7 +66,9 @@ export function ResultsTab() {
   const evaluation = useFlightEvaluation();
   const hasInvalidEntry = useAppState(selectHasInvalidEntry);
   const [openResultName, setOpenResultName] = useState<ResultName | null>(null);
-  const descriptions = describeResults(evaluation);
+  const descriptions = mapValues(describeResults(evaluation), description =>
+    hasInvalidEntry ? INVALID_ENTRY_DESCRIPTION : description,
+  );
 
   useAnnouncement(summarizeStatuses(descriptions));
 
@@ -79,7 +85,7 @@ export function ResultsTab() {
           <ResultCard
             key={name}
             title={RESULT_LABELS[name]}
-            description={hasInvalidEntry ? INVALID_ENTRY_DESCRIPTION : descriptions[name]}
+            description={descriptions[name]}
             onPress={hasInvalidEntry ? undefined : () => setOpenResultName(name)}
           />
         ))}

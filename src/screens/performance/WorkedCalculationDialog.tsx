@@ -25,7 +25,7 @@ function Step({ stepNumber, step }: { stepNumber: number; step: WorkedStep }) {
       ))}
       {notes.length > 0 && (
         <AppText preset="caption" color="textSecondary">
-          {notes.join(' ')}
+          {notes.join('\n')}
         </AppText>
       )}
     </View>

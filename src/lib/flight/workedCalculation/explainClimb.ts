@@ -89,7 +89,7 @@ export function explainClimb(evaluation: FlightEvaluation): WorkedStep[] {
         },
       ],
       notes: [
-        `The manual’s example (2,000 kg at 8,000 ft, +15 °C) prints 2,700 kg and ${formatQuantity(PRINTED_EXAMPLE_FPM[helicopter.airIntake], CLIMB_RATE_UNIT)}. Its curves, which Hoverline follows, give about 25 ft/min less.`,
+        `The manual’s example (2,000 kg at 8,000 ft, +15 °C) prints 2,700 kg and ${formatQuantity(PRINTED_EXAMPLE_FPM[helicopter.airIntake], CLIMB_RATE_UNIT)}, a little above its own curves. Hoverline follows the curves.`,
       ],
     },
   ]);
