@@ -23,7 +23,8 @@ interface ResultFigureProps extends Pick<ResultDescription, 'figure'> {
 export function ResultFigure({ figure, isCompact = false }: ResultFigureProps) {
   const preset = isCompact ? 'value' : 'result';
   if (!figure) {
-    return <Figure preset={preset} text="—" color="textSecondary" />;
+    // The empty unit keeps the line's height, so that a graph below it does not move during a drag.
+    return <Figure preset={preset} text="—" unit="" color="textSecondary" />;
   }
   const prefix = figure.isLowerBound ? LOWER_BOUND_PREFIX : undefined;
   return <Figure preset={preset} prefix={prefix} text={figure.text} unit={figure.unit} />;

@@ -86,6 +86,18 @@ describe('Hover chart', () => {
   });
 });
 
+test.each([
+  ['OGE ceiling', () => dragTo(TOP_LEFT)],
+  ['Hover chart', () => pressButton(/^1,000 ft, \+15 °C,/)],
+])('setting the conditions on the %s tab confirms them', async (tabName, setConditions) => {
+  await openTab(tabName, { flight: { hasConfirmedConditions: false } });
+
+  await setConditions();
+  await pressElement('tab', 'Results');
+
+  expect(screen.queryByRole('button', { name: /^Confirm / })).toBeNull();
+});
+
 describe('a slider step', () => {
   test.each(['OGE ceiling', 'Hover chart'])(
     'renders only the top layer on the %s tab',
