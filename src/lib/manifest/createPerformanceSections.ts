@@ -6,6 +6,7 @@ import { getUnconfirmedStatus } from '../flight/limitStatus';
 import type { CruiseMode } from '../records/flight';
 import { DISPLAY_UNITS } from '../units/displayUnits';
 import { formatNumber, formatSignedNumber, formatWeight, MINUS_SIGN } from '../units/format';
+import { roundToStep } from '../units/rounding';
 import type { Entry, Manifest, ResultRow } from './manifest';
 import {
   createFixedUnit,
@@ -15,12 +16,14 @@ import {
   MINUTES,
 } from './measurement';
 
+const DENSITY_ALTITUDE_STEP_FT = 10;
 const CELSIUS = createFixedUnit('°C');
 const RESULT_NAMES = Object.keys(RESULT_LABELS) as ResultName[];
 const CRUISE_MODE_LABELS: Record<CruiseMode, string> = { fast: 'Fast', recommended: 'Recommended' };
 
 function createConditionEntries({ flight, performance }: FlightEvaluation): Entry[] {
   const confirmationNote = flight.hasConfirmedConditions ? undefined : 'Not confirmed';
+  const densityAltitudeFt = roundToStep(performance.densityAltitudeFt, DENSITY_ALTITUDE_STEP_FT);
   return [
     {
       label: 'Pressure altitude',
@@ -36,7 +39,7 @@ function createConditionEntries({ flight, performance }: FlightEvaluation): Entr
       label: 'ISA deviation',
       content: createSignedMeasurement(performance.isaDeviationC, CELSIUS),
     },
-    { label: 'Density altitude', content: createMeasurement(performance.densityAltitudeFt, FEET) },
+    { label: 'Density altitude', content: createMeasurement(densityAltitudeFt, FEET) },
     { label: 'Time to hover point', content: createMeasurement(flight.timeToHoverMin, MINUTES) },
     { label: 'Cruise', content: CRUISE_MODE_LABELS[flight.cruiseMode] },
   ];

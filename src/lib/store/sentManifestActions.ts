@@ -1,4 +1,4 @@
-import { isEqual, omit, orderBy, unionBy } from 'es-toolkit';
+import { isEqual, omit, orderBy } from 'es-toolkit';
 import { checkFlight } from '../flight/flightStatus';
 import type { Flight } from '../records/flight';
 import type { Helicopter } from '../records/helicopter';
@@ -22,9 +22,6 @@ export async function readSentManifests(
 ): Promise<{ sentManifests: SentManifest[]; unreadableCount: number }> {
   const keys = filterSentManifestKeys(await store.storage.getAllKeys(), flightId);
   const { records, unreadableRecords } = await readRecords(store.storage, keys, sentManifestSchema);
-  store.setState(state => ({
-    unreadableRecords: unionBy(unreadableRecords, state.unreadableRecords, record => record.key),
-  }));
   return {
     sentManifests: orderBy([...records.values()], ['sentAt'], ['desc']),
     unreadableCount: unreadableRecords.length,

@@ -16,7 +16,7 @@ function describeArms({ isTotal, armLong, armLat, momentLong }: LoadRow): string
 
 function WeightLimit({ limit }: { limit: NonNullable<LoadRow['limit']> }) {
   return limit.isExceeded ? (
-    <StatusText status="exceeded" text={`Over ${limit.max.text}`} />
+    <StatusText status="exceeded" text={`above max ${limit.max.text}`} />
   ) : (
     <AppText preset="caption" color="textSecondary">{`max ${limit.max.text}`}</AppText>
   );
