@@ -32,12 +32,14 @@ function hasDistinctValues(values: string[]): boolean {
 /** A repeated id, as after a copy and paste in an editor, would apply a load at the wrong arm. */
 const fileHelicopterSchema = helicopterSchema
   .refine(({ equipment }) => hasDistinctValues(equipment.map(({ id }) => id)), {
-    path: ['equipment'], message: REPEATED_ID_MESSAGE,
+    path: ['equipment'],
+    message: REPEATED_ID_MESSAGE,
   })
   .refine(
     helicopter => hasDistinctValues(getStations(helicopter).map(station => station.stationId)),
     {
-      path: ['customStations'], message: REPEATED_ID_MESSAGE,
+      path: ['customStations'],
+      message: REPEATED_ID_MESSAGE,
     },
   );
 

@@ -13,9 +13,10 @@ async function previewText(text) {
   return createImportPreview(store.getState(), file, await compareDataFile(store, file));
 }
 
-test('shows both weighings of a helicopter that would be replaced', async () => {
+test('shows how a helicopter that would be replaced differs', async () => {
   const helicopter = buildHelicopter({
     basicEmptyWeightKg: 1291,
+    airIntake: 'sandFilter',
     updatedAt: '2027-02-01T00:00:00Z',
   });
 
@@ -25,7 +26,11 @@ test('shows both weighings of a helicopter that would be replaced', async () => 
     {
       relation: 'fileIsNewer',
       countsText: '1 helicopter',
-      lines: ['LN-OZZ · 1,291 kg at 3.560 m (this phone has 1,200 kg at 3.560 m)'],
+      lines: [
+        'LN-OZZ · 1,291 kg at 3.560 m',
+        'On this phone: 1,200 kg at 3.560 m',
+        'Differs in empty weight, air intake',
+      ],
     },
   ]);
 });

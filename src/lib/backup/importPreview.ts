@@ -4,9 +4,10 @@ import type { Helicopter } from '../records/helicopter';
 import type { AppState } from '../store/appState';
 import { selectHelicopter } from '../store/selectors';
 import { formatCalendarDate } from '../units/calendarDate';
-import { formatArm, formatCount, formatNumber, formatWeight } from '../units/format';
+import { formatCount, formatNumber } from '../units/format';
 import type { ComparedRecord, FileComparison, Relation } from './compareDataFile';
 import type { DataFile } from './dataFile';
+import { describeHelicopter } from './describeHelicopter';
 import { formatRecordCounts } from './recordCounts';
 import { findFlightToActivate } from './restoreSettings';
 
@@ -35,17 +36,6 @@ export interface ImportPreview {
   restoresUnsavedEdits: boolean;
 }
 
-function formatWeighing({ basicEmptyWeightKg, basicEmptyArmLongM, units }: Helicopter): string {
-  return `${formatWeight(basicEmptyWeightKg, units)} at ${formatArm(basicEmptyArmLongM, units)}`;
-}
-
-function describeHelicopter({ record, storedRecord }: ComparedRecord<Helicopter>): string {
-  const weighing = formatWeighing(record);
-  const storedWeighing = formatWeighing(storedRecord ?? record);
-  const difference = storedWeighing === weighing ? '' : ` (this phone has ${storedWeighing})`;
-  return `${record.registration} · ${weighing}${difference}`;
-}
-
 function describeFlight({ record }: ComparedRecord<Flight>): string {
   return `${record.name} · ${formatCalendarDate(record.date)}`;
 }
@@ -55,16 +45,15 @@ function createGroup(comparison: FileComparison, relation: Relation): PreviewGro
   const helicopters = comparison.helicopters.filter(hasRelation);
   const flights = comparison.flights.filter(hasRelation);
   const sentManifestCount = comparison.sentManifests.filter(hasRelation).length;
-  const namedCount = helicopters.length + flights.length;
-  if (namedCount + sentManifestCount === 0) {
+  if (helicopters.length + flights.length + sentManifestCount === 0) {
     return null;
   }
   const lines = [
-    ...helicopters.map(describeHelicopter),
+    ...helicopters.flatMap(({ record, storedRecord }) => describeHelicopter(record, storedRecord)),
     ...flights.slice(0, MAX_LISTED_FLIGHT_COUNT).map(describeFlight),
   ];
-  if (namedCount > lines.length) {
-    lines.push(`and ${formatNumber(namedCount - lines.length)} more`);
+  if (flights.length > MAX_LISTED_FLIGHT_COUNT) {
+    lines.push(`and ${formatNumber(flights.length - MAX_LISTED_FLIGHT_COUNT)} more`);
   }
   const countsText = formatRecordCounts({
     helicopterCount: helicopters.length,
