@@ -12,7 +12,10 @@ export interface FlightListEntry {
 }
 
 function compareDescending(first: string, second: string): number {
-  return Number(first < second) - Number(first > second);
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? 1 : -1;
 }
 
 /** Returns flights by date and, within a day, by creation time, newest first. */
@@ -25,15 +28,23 @@ export function sortFlights(flights: Flight[]): Flight[] {
   );
 }
 
+/** A flight is never mutated, so a list that is built again normalizes only the changed ones. */
+const nameKeys = new WeakMap<Flight, string>();
+
+function getNameKey(flight: Flight): string {
+  const nameKey = nameKeys.get(flight) ?? splitSearchWords(flight.name).join(' ');
+  nameKeys.set(flight, nameKey);
+  return nameKey;
+}
+
 export function buildFlightList(flights: Flight[], helicopters: Helicopter[]): FlightListEntry[] {
   const helicoptersById = new Map(helicopters.map(helicopter => [helicopter.id, helicopter]));
-  const getNameKey = memoize((name: string) => splitSearchWords(name).join(' '));
   // "LN-OZZ" is found by "ln ozz", whose words match separately, and by "lnozz".
   const getRegistrationKey = memoize((text: string) => splitSearchWords(text).join(''));
 
   return sortFlights(flights).map(flight => {
     const helicopter = helicoptersById.get(flight.helicopterId);
     const registrationKey = getRegistrationKey(helicopter?.registration ?? '');
-    return { flight, helicopter, searchKey: `${getNameKey(flight.name)} ${registrationKey}` };
+    return { flight, helicopter, searchKey: `${getNameKey(flight)} ${registrationKey}` };
   });
 }

@@ -25,17 +25,30 @@ function parseTerms(words: string[], now: Date): SearchTerm[] {
   return terms;
 }
 
+function filterByTerm(
+  entries: FlightListEntry[],
+  { text, datePattern }: SearchTerm,
+): FlightListEntry[] {
+  if (!datePattern) {
+    return entries.filter(entry => entry.searchKey.includes(text));
+  }
+  // The flights of one date are adjacent, so datePattern runs once per date.
+  let testedDate = '';
+  let isDateMatch = false;
+  return entries.filter(({ flight, searchKey }) => {
+    if (flight.date !== testedDate) {
+      testedDate = flight.date;
+      isDateMatch = datePattern.test(testedDate);
+    }
+    return isDateMatch || searchKey.includes(text);
+  });
+}
+
 /** Returns the entries in which every term of query matches the name, registration or date. */
 export function searchFlights(
   entries: FlightListEntry[],
   query: string,
   now: Date,
 ): FlightListEntry[] {
-  let matches = entries;
-  for (const { text, datePattern } of parseTerms(splitSearchWords(query), now)) {
-    matches = matches.filter(
-      entry => entry.searchKey.includes(text) || datePattern?.test(entry.flight.date),
-    );
-  }
-  return matches;
+  return parseTerms(splitSearchWords(query), now).reduce(filterByTerm, entries);
 }

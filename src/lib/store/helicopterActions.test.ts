@@ -60,3 +60,16 @@ test('deleting an unreferenced helicopter removes its record', async () => {
 
   expect((await readStoredState(store)).helicopters).toEqual([helicopter]);
 });
+
+test.each(['failKeyList', 'failReads', 'failWrites'])(
+  'deleting a helicopter removes nothing when storage has behavior=%s',
+  async behavior => {
+    const store = await launchStore(storedData);
+    store.storage.behavior = behavior;
+
+    await expect(deleteHelicopter(store, otherHelicopter.id)).rejects.toThrow();
+
+    expect(store.storage.removedKeys).toEqual([]);
+    expect(store.getState().helicopters).toEqual([helicopter, otherHelicopter]);
+  },
+);

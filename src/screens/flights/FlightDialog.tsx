@@ -5,10 +5,11 @@ import { RowActionsDialog, type RowAction } from '../../components/lists/RowActi
 import { useShowMessage } from '../../components/MessageProvider';
 import type { FlightListEntry } from '../../lib/flightList/flightList';
 import type { Flight, FlightDetails } from '../../lib/records/flight';
+import type { Helicopter } from '../../lib/records/helicopter';
 import { deleteFlight } from '../../lib/store/deleteFlight';
 import { updateFlightDetails } from '../../lib/store/flightActions';
 import { runWithRetry } from '../../lib/store/runWithRetry';
-import { useAppStore } from '../../lib/store/useAppStore';
+import { useAppState, useAppStore } from '../../lib/store/useAppStore';
 import { formatCalendarDate } from '../../lib/units/calendarDate';
 
 export interface FlightDialogState extends FlightListEntry {
@@ -21,13 +22,24 @@ interface FlightDialogProps {
   onStateChange: (state: FlightDialogState | null) => void;
   onOpen: (flight: Flight) => void;
   onDuplicate: (flight: Flight) => void;
+  onSend: (flight: Flight, helicopter: Helicopter) => void;
 }
 
 /** A flight's actions, and the dialogs that they lead to. */
-export function FlightDialog({ state, onStateChange, onOpen, onDuplicate }: FlightDialogProps) {
+export function FlightDialog({
+  state,
+  onStateChange,
+  onOpen,
+  onDuplicate,
+  onSend,
+}: FlightDialogProps) {
   const store = useAppStore();
   const showMessage = useShowMessage();
-  const { kind, flight, helicopter } = state;
+  const { kind, helicopter } = state;
+  // Just after a return from Loading, the list may still hold the flight as it was before the save.
+  const flight = useAppState(({ savedFlight }) =>
+    savedFlight?.id === state.flight.id ? savedFlight : state.flight,
+  );
   const closeDialog = () => onStateChange(null);
 
   function saveDetails(details: FlightDetails): void {
@@ -78,6 +90,11 @@ export function FlightDialog({ state, onStateChange, onOpen, onDuplicate }: Flig
               label: 'Change name or date',
               icon: 'pencil-outline',
               onPress: () => onStateChange({ ...state, kind: 'details' }),
+            },
+            helicopter && {
+              label: 'Send by email',
+              icon: 'email-outline',
+              onPress: () => onSend(flight, helicopter),
             },
           ])}
           onDelete={() => onStateChange({ ...state, kind: 'delete' })}

@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import type { FlightListEntry } from '../../lib/flightList/flightList';
 import { summarizeFlight } from '../../lib/flightList/summarizeFlight';
 import { EMPTY_WORKING_COPY } from '../../lib/records/workingCopy';
+import { selectActiveFlight } from '../../lib/store/selectors';
 import { useAppState } from '../../lib/store/useAppStore';
 import { SPACING } from '../../lib/theme/metrics';
 
@@ -26,7 +27,8 @@ export function FlightRow({ entry, isDisabled, onPress, onShowActions }: FlightR
   const { isLargeText } = useLayoutClass();
   const isActive = useAppState(state => state.savedFlight?.id === entry.flight.id);
   const workingCopy = useAppState(state => (isActive ? state.workingCopy : EMPTY_WORKING_COPY));
-  const flight = workingCopy.flight ?? entry.flight;
+  const flight =
+    useAppState(state => (isActive ? selectActiveFlight(state) : null)) ?? entry.flight;
   const { status, takeoffWeightText, notice } = summarizeFlight(
     entry.helicopter,
     flight,
@@ -57,7 +59,9 @@ export function FlightRow({ entry, isDisabled, onPress, onShowActions }: FlightR
           <AppText preset="label" numberOfLines={isLargeText ? undefined : 2} style={styles.name}>
             {flight.name}
           </AppText>
-          <AppText preset="value">{takeoffWeightText ?? '—'}</AppText>
+          <AppText preset="value" style={styles.weight}>
+            {takeoffWeightText ?? '—'}
+          </AppText>
         </View>
         <View style={lineStyle}>
           <View style={styles.captions}>
@@ -91,6 +95,7 @@ const styles = StyleSheet.create({
   },
   stack: { gap: SPACING.xs },
   name: { flexShrink: 1 },
+  weight: { flexShrink: 0 },
   captions: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { useRecordExport } from '../../components/dataExport/useRecordExport';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { UnreadableRecordsNotice } from '../../components/UnreadableRecordsNotice';
@@ -33,6 +34,7 @@ export function FlightsScreen({ navigation, route }: ScreenProps<'Flights'>) {
   const { openFlight, openDuplicate, openNewFlight, unsavedEditsDialog } = useFlightOpening(() =>
     navigation.navigate('Loading'),
   );
+  const { exportFlight, exportDialog } = useRecordExport();
   const [dialogState, setDialogState] = useState<FlightDialogState | null>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -125,9 +127,11 @@ export function FlightsScreen({ navigation, route }: ScreenProps<'Flights'>) {
           onStateChange={setDialogState}
           onOpen={openFlight}
           onDuplicate={openDuplicate}
+          onSend={exportFlight}
         />
       )}
       {unsavedEditsDialog}
+      {exportDialog}
     </Screen>
   );
 }

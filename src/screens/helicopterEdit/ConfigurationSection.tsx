@@ -70,7 +70,7 @@ export function ConfigurationSection({ control, units }: HelicopterSectionProps)
             control={control}
             name="cargoHookArmLongM"
             label="Hook arm"
-            hint="From the aircraft’s records: the flight manual gives none."
+            hint="From the aircraft’s records: the manual has none."
             format={getArmFormat(units)}
           />
         )}

@@ -40,8 +40,8 @@ export function HelicopterFields({ control, isNew }: HelicopterFieldsProps) {
               title="Required"
               footnote={
                 isNew
-                  ? 'That is enough to start. The rest can be changed at any time.'
-                  : 'Saving a change returns this helicopter’s checked flights to draft.'
+                  ? 'That is enough to start. The rest has defaults.'
+                  : 'Saving a change returns its checked flights to draft.'
               }
             >
               <BasicsCard control={control} units={units} />

@@ -143,7 +143,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     marginRight: 2 * MIN_TOUCH_TARGET - SPACING.lg,
   },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: { minWidth: '30%' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  figure: { flexGrow: 1, minWidth: '33%', paddingRight: SPACING.xs },
   buttons: { position: 'absolute', top: SPACING.sm, right: 0, flexDirection: 'row' },
 });

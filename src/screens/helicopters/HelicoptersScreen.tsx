@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useRecordExport } from '../../components/dataExport/useRecordExport';
 import { EmptyState } from '../../components/EmptyState';
 import { useFlightSwitch } from '../../components/flight/useFlightSwitch';
 import { IconButton } from '../../components/IconButton';
@@ -31,6 +32,7 @@ export function HelicoptersScreen({ navigation }: ScreenProps<'Helicopters'>) {
   const helicopters = useAppState(state => state.helicopters);
   const activeHelicopter = useAppState(selectActiveHelicopter);
   const { requestSwitch, unsavedEditsDialog } = useFlightSwitch();
+  const { exportHelicopter, exportDialog } = useRecordExport();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = () => setDialog(null);
   const openEditor = (helicopterId?: string) =>
@@ -105,6 +107,11 @@ export function HelicoptersScreen({ navigation }: ScreenProps<'Helicopters'>) {
               icon: 'pencil-outline',
               onPress: () => openEditor(dialog.helicopter.id),
             },
+            {
+              label: 'Send by email',
+              icon: 'email-outline',
+              onPress: () => exportHelicopter(dialog.helicopter),
+            },
           ]}
           onDelete={() => setDialog({ ...dialog, kind: 'delete' })}
           onClose={closeDialog}
@@ -121,6 +128,7 @@ export function HelicoptersScreen({ navigation }: ScreenProps<'Helicopters'>) {
         />
       )}
       {unsavedEditsDialog}
+      {exportDialog}
     </Screen>
   );
 }
