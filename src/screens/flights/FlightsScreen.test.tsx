@@ -249,7 +249,7 @@ describe('actions', () => {
 
     await pressButton(/^CSV,/);
 
-    expect(mail.messages).toMatchObject([{ subject: expect.stringContaining('Tromsø tour') }]);
+    expect(mail.calls).toMatchObject([{ subject: expect.stringContaining('Tromsø tour') }]);
   });
 });
 

@@ -106,5 +106,5 @@ test('Send by email opens the composer for that helicopter', async () => {
 
   await pressButton(/^JSON,/);
 
-  expect(mail.messages).toMatchObject([{ subject: expect.stringContaining('HB-ZZZ') }]);
+  expect(mail.calls).toMatchObject([{ subject: expect.stringContaining('HB-ZZZ') }]);
 });
