@@ -1,6 +1,11 @@
 import { attemptAsync } from 'es-toolkit';
 import { useRef, useState } from 'react';
-import { sendFiles, type ExportMessage, type SendOutcome } from '../../lib/export/sendFiles';
+import {
+  sendFiles,
+  type ExportMessage,
+  type SendChannel,
+  type SendOutcome,
+} from '../../lib/export/sendFiles';
 import { useServices } from '../../lib/services/ServicesContext';
 import { useAppStore } from '../../lib/store/useAppStore';
 import { SendDialog, type SendDialogState, type SendQuestion } from './SendDialog';
@@ -25,13 +30,17 @@ export function useSendFiles() {
     return isAccepted;
   }
 
-  async function attemptSend(createMessage: MessageFactory): Promise<SendOutcome> {
+  async function attemptSend(
+    createMessage: MessageFactory,
+    channel?: SendChannel,
+  ): Promise<SendOutcome> {
     setDialogState({ kind: 'preparing' });
     const [, message] = await attemptAsync(async () => createMessage());
     if (!message) {
       return { kind: 'failed', step: 'files' };
     }
     return sendFiles(services, message, {
+      channel,
       recipientEmail: store.getState().settings.recipientEmail,
       onPrepared: () => setDialogState(null),
       confirmShare: () => askQuestion('noMailAccount'),
@@ -39,14 +48,17 @@ export function useSendFiles() {
   }
 
   /** Never rejects. A call made while another is in progress does nothing and is cancelled. */
-  async function sendMessage(createMessage: MessageFactory): Promise<SendOutcome> {
+  async function sendMessage(
+    createMessage: MessageFactory,
+    channel?: SendChannel,
+  ): Promise<SendOutcome> {
     if (isSendingRef.current) {
       return { kind: 'cancelled' };
     }
     isSendingRef.current = true;
-    let outcome = await attemptSend(createMessage);
+    let outcome = await attemptSend(createMessage, channel);
     while (outcome.kind === 'failed' && (await askQuestion(outcome.step))) {
-      outcome = await attemptSend(createMessage);
+      outcome = await attemptSend(createMessage, channel);
     }
     isSendingRef.current = false;
     return outcome;

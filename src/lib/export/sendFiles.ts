@@ -20,7 +20,11 @@ export type SendOutcome =
   | { kind: 'unknown' }
   | { kind: 'failed'; step: SendStep };
 
+export type SendChannel = 'mail' | 'share';
+
 interface SendOptions {
+  /** share opens the share sheet without trying the mail composer. Defaults to mail. */
+  channel?: SendChannel;
   /** Empty when no address is saved. */
   recipientEmail: string;
   /** Called when the files are written, before the composer opens. */
@@ -38,7 +42,7 @@ async function shareFiles(share: ShareService, message: MailMessage): Promise<Se
 export async function sendFiles(
   services: Pick<Services, 'files' | 'pdf' | 'mail' | 'share'>,
   { subject, body, files }: ExportMessage,
-  { recipientEmail, onPrepared, confirmShare }: SendOptions,
+  { channel, recipientEmail, onPrepared, confirmShare }: SendOptions,
 ): Promise<SendOutcome> {
   const writeResult = await writeAttachments(services, files);
   if (writeResult.kind === 'failed') {
@@ -47,6 +51,9 @@ export async function sendFiles(
   onPrepared();
   const { attachments } = writeResult;
   const message = { recipients: compact([recipientEmail]), subject, body, attachments };
+  if (channel === 'share') {
+    return shareFiles(services.share, message);
+  }
   const { kind } = await services.mail.composeMail(message);
   switch (kind) {
     case 'unavailable':
