@@ -1,7 +1,5 @@
-import { noop } from 'es-toolkit';
-import { ActivityIndicator } from 'react-native';
 import type { SendStep } from '../../lib/export/sendFiles';
-import { useColors } from '../../lib/theme/ColorsContext';
+import { BusyDialog } from '../dialogs/BusyDialog';
 import { Dialog } from '../dialogs/Dialog';
 
 /** A SendStep is the question of whether to try again after that step failed. */
@@ -43,18 +41,8 @@ const QUESTION_TEXTS: Record<SendQuestion, { title: string; message: string; act
 };
 
 export function SendDialog({ state }: { state: SendDialogState }) {
-  const colors = useColors();
   if (state.kind === 'preparing') {
-    return (
-      <Dialog
-        title="Preparing the files"
-        message="Your mail app opens when they are ready."
-        actions={[]}
-        onDismiss={noop}
-      >
-        <ActivityIndicator size="large" color={colors.primary} />
-      </Dialog>
-    );
+    return <BusyDialog title="Preparing the files" />;
   }
   const { title, message, action } = QUESTION_TEXTS[state.question];
   return (
