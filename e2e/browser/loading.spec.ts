@@ -37,7 +37,7 @@ test("the Next key leads through the flight manual's loading example", async ({ 
     '427',
     '300',
   ]) {
-    await page.keyboard.type(text);
+    await page.locator('input:focus').fill(text);
     await page.keyboard.press('Enter');
   }
 

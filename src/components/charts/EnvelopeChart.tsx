@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
 import { describeEnvelopeChart, type EnvelopeChartData } from '../../lib/charts/envelopeChartData';
 import {
@@ -28,24 +30,41 @@ function FuelPath({ series: { markers, burnPath, reservePath } }: { series: Seri
   );
 }
 
+function getStaticInputs({ plot, xTicks, yTicks, series }: EnvelopeGeometry) {
+  return [plot.size, xTicks, yTicks, series.map(entry => entry.outlinePath)];
+}
+
+/** The grid and the envelopes, which render again only when an axis or an envelope changes. */
+const StaticLayer = memo(
+  ({ plot, xTicks, yTicks, series }: EnvelopeGeometry) => {
+    const colors = useColors();
+    return (
+      <>
+        <ChartGrid plot={plot} xTicks={xTicks} yTicks={yTicks} />
+        {series.map(({ kind, outlinePath }) => (
+          <Path
+            key={kind}
+            d={outlinePath}
+            fill={colors.primary}
+            fillOpacity={kind === 'attached' ? 0.04 : 0.09}
+            stroke={colors.text}
+            strokeWidth={1.5}
+            strokeLinejoin="round"
+            strokeDasharray={kind === 'attached' ? '5 4' : undefined}
+          />
+        ))}
+      </>
+    );
+  },
+  (previous, next) => isEqual(getStaticInputs(previous), getStaticInputs(next)),
+);
+
 function EnvelopeDrawing({ geometry }: { geometry: EnvelopeGeometry }) {
   const colors = useColors();
-  const { plot, xTicks, yTicks, series, markerLabels } = geometry;
+  const { plot, series, markerLabels } = geometry;
   return (
     <Svg {...plot.size}>
-      <ChartGrid plot={plot} xTicks={xTicks} yTicks={yTicks} />
-      {series.map(({ kind, outlinePath }) => (
-        <Path
-          key={kind}
-          d={outlinePath}
-          fill={colors.primary}
-          fillOpacity={kind === 'attached' ? 0.04 : 0.09}
-          stroke={colors.text}
-          strokeWidth={1.5}
-          strokeLinejoin="round"
-          strokeDasharray={kind === 'attached' ? '5 4' : undefined}
-        />
-      ))}
+      <StaticLayer {...geometry} />
       {series.map(({ kind, limitLabel }) => (
         <ChartLabel key={kind} {...limitLabel.center} text={limitLabel.text} haloColor="surface" />
       ))}

@@ -7,10 +7,10 @@ import { estimateTextSize } from './positionLabels';
 
 const HOOK_LOADING = { helicopter: SWING_HOOK, hookLoadKg: 750 };
 
-function createGeometry(flightCase) {
+function createGeometry(flightCase, size = { width: 326, height: 170 }) {
   const { helicopter, weightBalance } = evaluateCase(flightCase);
   const data = createEnvelopeChartData(weightBalance, helicopter.units);
-  return createEnvelopeGeometry(data, { width: 326, height: 170 });
+  return createEnvelopeGeometry(data, size);
 }
 
 test.each([{ pilot: 900 }, { pilot: 85, rearHold: 3000 }])(
@@ -61,4 +61,13 @@ test('an imperial graph shows the printed limit', () => {
   const { series } = createGeometry({ helicopter: { units: 'imperial' } });
 
   expect(series[0].limitLabel.text).toBe('Max 4,961 lb');
+});
+
+test('the zero-fuel label is left out where its leader would cross another label', () => {
+  const helicopter = { basicEmptyWeightKg: 1303, basicEmptyArmLongM: 3.539 };
+  const flightCase = { helicopter, fuelTakeoffKg: 205, fuelBurnKg: 115 };
+
+  const { markerLabels } = createGeometry(flightCase, { width: 256, height: 146 });
+
+  expect(markerLabels.map(label => label.text)).toEqual(['Take-off', 'Landing']);
 });

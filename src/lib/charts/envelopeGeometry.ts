@@ -6,7 +6,7 @@ import {
   type EnvelopeSeries,
   type FuelState,
 } from './envelopeChartData';
-import { createBox, type Point, type Size } from './geometry';
+import { createBox, doesSegmentCrossBox, type Box, type Point, type Size } from './geometry';
 import {
   createLinePath,
   createPlot,
@@ -29,6 +29,7 @@ const MARGIN = { left: 38, top: 6, right: 4, bottom: 20 };
 const MIN_TICK_SPACING = { x: 44, y: 22 };
 /** The share of an axis's span that is added beyond the outermost point. */
 const AXIS_PADDING = { side: 0.14, top: 0.16, bottom: 0.04 };
+const MARKER_SIZE: Size = { width: 8, height: 8 };
 const LIMIT_LABEL_OFFSET = 10;
 /** A landing marker closer than this to the take-off marker is hidden by it, and has no label. */
 const MIN_MARKER_DISTANCE = 2;
@@ -51,6 +52,7 @@ export interface SeriesGeometry {
 }
 
 type MarkerLabel = LabelRequest & { anchor: EnvelopeMarker };
+type PositionedLabel = MarkerLabel & LabelPosition;
 
 /** The CG envelope graph in screen coordinates, for both the screen and the PDF. */
 export interface EnvelopeGeometry {
@@ -58,7 +60,7 @@ export interface EnvelopeGeometry {
   xTicks: Tick[];
   yTicks: Tick[];
   series: SeriesGeometry[];
-  markerLabels: (MarkerLabel & LabelPosition)[];
+  markerLabels: PositionedLabel[];
 }
 
 function getPaddedDomain(values: number[], lowerPadding: number, upperPadding: number): Domain {
@@ -91,6 +93,10 @@ function getLimitLabelCenter(
   };
 }
 
+function getLabelBox({ text, center }: { text: string; center: Point }): Box {
+  return createBox(center, estimateTextSize(text, POINT_LABEL_FONT_SIZE));
+}
+
 function listMarkerLabels({ kind, markers }: SeriesGeometry): MarkerLabel[] {
   if (kind !== 'internal') {
     return markers
@@ -105,6 +111,31 @@ function listMarkerLabels({ kind, markers }: SeriesGeometry): MarkerLabel[] {
       );
     })
     .map(anchor => ({ anchor, text: FUEL_STATE_LABELS[anchor.fuelState] }));
+}
+
+/** Returns whether the leader of label passes through another label or that label's marker. */
+function isLeaderObstructed(label: PositionedLabel, labels: PositionedLabel[]): boolean {
+  const { anchor, leaderEnd } = label;
+  const otherBoxes = labels
+    .filter(other => other !== label)
+    .flatMap(other => [getLabelBox(other), createBox(other.anchor, MARKER_SIZE)]);
+  return leaderEnd !== null && otherBoxes.some(box => doesSegmentCrossBox(anchor, leaderEnd, box));
+}
+
+/** The zero-fuel label is left out where it would seem to belong to another marker. */
+function positionMarkerLabels(series: SeriesGeometry[], plot: Plot): PositionedLabel[] {
+  const labels = positionLabels(series.flatMap(listMarkerLabels), {
+    fontSize: POINT_LABEL_FONT_SIZE,
+    bounds: plot.area,
+    polylines: series.flatMap(({ outline, markers }) => [
+      [...outline, ...outline.slice(0, 1)],
+      markers,
+    ]),
+    reservedBoxes: series.map(({ limitLabel }) => getLabelBox(limitLabel)),
+  });
+  return labels.filter(
+    label => label.anchor.fuelState !== 'zeroFuel' || !isLeaderObstructed(label, labels),
+  );
 }
 
 /** The axes cover every vertex and point, so that a point far outside stays visible. */
@@ -157,16 +188,6 @@ export function createEnvelopeGeometry(data: EnvelopeChartData, size: Size): Env
     ),
     yTicks: createTicks(plot.yScale, MIN_TICK_SPACING.y, value => formatNumber(value)),
     series,
-    markerLabels: positionLabels(series.flatMap(listMarkerLabels), {
-      fontSize: POINT_LABEL_FONT_SIZE,
-      bounds: plot.area,
-      polylines: series.flatMap(({ outline, markers }) => [
-        [...outline, ...outline.slice(0, 1)],
-        markers,
-      ]),
-      reservedBoxes: series.map(({ limitLabel }) =>
-        createBox(limitLabel.center, estimateTextSize(limitLabel.text, POINT_LABEL_FONT_SIZE)),
-      ),
-    }),
+    markerLabels: positionMarkerLabels(series, plot),
   };
 }

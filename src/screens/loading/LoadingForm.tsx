@@ -38,10 +38,10 @@ export function LoadingForm({ seatSwap, actions }: LoadingFormProps) {
   const [activeFieldId, setActiveFieldId] = useState<string | null>(null);
   const [areFloorsUnfolded, setAreFloorsUnfolded] = useState(false);
 
-  const { seats, cargo, hasFoldedRows } = groupStations(
-    weightBalance.stations,
-    fieldId => areFloorsUnfolded || fieldId === activeFieldId || fieldId in invalidEntries,
-  );
+  const { seats, cargo, hasFoldedFloor } = groupStations(weightBalance.stations, {
+    areFloorsUnfolded,
+    pinnedFieldIds: [activeFieldId, ...Object.keys(invalidEntries)],
+  });
   const hasHookRow =
     helicopter.cargoHook !== 'none' || flight.hookLoadKg > 0 || HOOK_FIELD_ID in invalidEntries;
   const fieldIds = [...seats, ...cargo]
@@ -82,7 +82,7 @@ export function LoadingForm({ seatSwap, actions }: LoadingFormProps) {
       <Section title="Baggage and freight">
         <RowGroup>
           {cargo.map(renderStationRow)}
-          {hasFoldedRows && (
+          {hasFoldedFloor && (
             <DisclosureRow label="Cabin floor" isExpanded={false} onChange={setAreFloorsUnfolded} />
           )}
         </RowGroup>

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { useLayoutClass } from '../../components/layout/useLayoutClass';
 import { StatusText } from '../../components/status/StatusText';
-import { describeMaxLoad } from '../../lib/flight/solvers/describeMaxLoad';
+import { describeMaxLoad, listAssumptions } from '../../lib/flight/solvers/describeMaxLoad';
 import { findMaxLoad } from '../../lib/flight/solvers/findMaxLoad';
 import type { LoadTarget } from '../../lib/flight/solvers/loadBounds';
 import { selectHasInvalidEntry } from '../../lib/store/selectors';
@@ -10,7 +11,6 @@ import { useAppState } from '../../lib/store/useAppStore';
 import { useFlightEvaluation } from '../../lib/store/useFlightEvaluation';
 import { SPACING } from '../../lib/theme/metrics';
 import type { DisplayUnit } from '../../lib/units/displayUnits';
-import { formatConditions } from '../../lib/units/format';
 
 interface MaxLoadHintProps {
   target: LoadTarget;
@@ -23,23 +23,24 @@ interface MaxLoadHintProps {
 export function MaxLoadHint({ target, unit, onApply }: MaxLoadHintProps) {
   const evaluation = useFlightEvaluation();
   const hasInvalidEntry = useAppState(selectHasInvalidEntry);
+  const { isLargeText } = useLayoutClass();
   if (hasInvalidEntry) {
     return null;
   }
-  const { flight } = evaluation;
   const maxLoad = findMaxLoad(evaluation, target, unit);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.lines}>
+    <View style={[styles.hint, !isLargeText && styles.row]}>
+      <View style={!isLargeText && styles.lines}>
         {describeMaxLoad(maxLoad, unit).map(line => (
           <AppText key={line} preset="captionStrong">
             {line}
           </AppText>
         ))}
-        {maxLoad.kind === 'found' && !flight.hasConfirmedConditions && (
-          <StatusText status="unknown" text={`Assumes ${formatConditions(flight)}, unconfirmed`} />
-        )}
+        {maxLoad.kind === 'found' &&
+          listAssumptions(evaluation, target).map(text => (
+            <StatusText key={text} status="unknown" text={text} />
+          ))}
       </View>
       {onApply && (
         <Button
@@ -54,6 +55,7 @@ export function MaxLoadHint({ target, unit, onApply }: MaxLoadHintProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 2 },
+  hint: { gap: SPACING.sm, paddingVertical: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   lines: { flex: 1 },
 });

@@ -4,7 +4,6 @@ import type { Helicopter } from '../../lib/records/helicopter';
 import { selectHasInvalidEntry } from '../../lib/store/selectors';
 import { useAppState, useAppStore } from '../../lib/store/useAppStore';
 import { editActiveFlight } from '../../lib/store/workingCopyActions';
-import type { LoadedStation } from '../../lib/weightBalance/loadedStations';
 import { applyMove, type LoadMove } from '../../lib/weightBalance/loadMoves';
 import { getFieldStationId } from './fieldIds';
 
@@ -17,10 +16,6 @@ export interface SeatSwap {
   startSwap: () => void;
   cancelSwap: () => void;
   selectSeat: (fieldId: string) => void;
-}
-
-export function isSeat({ kind }: LoadedStation): boolean {
-  return kind === 'pilot' || kind === 'seat';
 }
 
 export function useSeatSwap(helicopter: Helicopter): SeatSwap {

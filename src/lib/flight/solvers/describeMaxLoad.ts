@@ -1,8 +1,11 @@
+import { compact } from 'es-toolkit';
 import type { DisplayUnit } from '../../units/displayUnits';
-import { formatQuantity } from '../../units/format';
+import { formatConditions, formatQuantity } from '../../units/format';
 import { HOVER_LABELS } from '../checkHover';
+import type { FlightEvaluation } from '../evaluateFlight';
+import { hasFinding } from '../hasFinding';
 import type { MaxLoad } from './findMaxLoad';
-import type { LoadBound, LoadLimitName } from './loadBounds';
+import type { LoadBound, LoadLimitName, LoadTarget } from './loadBounds';
 
 const LIMIT_LABELS: Record<LoadLimitName, string> = {
   ...HOVER_LABELS,
@@ -34,4 +37,18 @@ export function describeMaxLoad(maxLoad: MaxLoad, unit: DisplayUnit): string[] {
         maxLoad.min ? describeBound('At least', maxLoad.min) : [],
       );
   }
+}
+
+/** Names each missing or unconfirmed input that may make the maximum for target too high. */
+export function listAssumptions(evaluation: FlightEvaluation, target: LoadTarget): string[] {
+  const { flight } = evaluation;
+  const isPilotSeat = target.kind === 'station' && target.station.kind === 'pilot';
+  const missingLoads = compact([
+    !isPilotSeat && hasFinding(evaluation, ['noPilot']) && 'no pilot',
+    target.kind !== 'fuel' && hasFinding(evaluation, ['noFuel']) && 'no fuel',
+  ]);
+  return compact([
+    missingLoads.length > 0 && `Assumes ${missingLoads.join(' and ')} on board`,
+    !flight.hasConfirmedConditions && `Assumes ${formatConditions(flight)}, unconfirmed`,
+  ]);
 }

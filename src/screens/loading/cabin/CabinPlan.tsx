@@ -10,7 +10,8 @@ import { useFlightEvaluation } from '../../../lib/store/useFlightEvaluation';
 import { SPACING } from '../../../lib/theme/metrics';
 import { getStationExcessKg, type LoadedStation } from '../../../lib/weightBalance/loadedStations';
 import { FUEL_FIELD_ID, getStationFieldId, HOOK_FIELD_ID } from '../fieldIds';
-import { isSeat, type SeatSwap } from '../useSeatSwap';
+import { isSeat } from '../isSeat';
+import type { SeatSwap } from '../useSeatSwap';
 import {
   FUEL_POSITION,
   getTileStyle,

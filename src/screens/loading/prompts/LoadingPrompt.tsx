@@ -23,8 +23,8 @@ function getNextStep(
   { refuelAction, legFuelAction, confirmAction, nextRotationAction }: LoadingPromptProps['actions'],
 ): PromptContent | null {
   if (refuelAction) {
-    const title = `Landed with ${formatWeight(flight.fuelTakeoffKg, helicopter.units, 'down')} of fuel`;
-    return { title, action: refuelAction };
+    const title = `Fuel left: ${formatWeight(flight.fuelTakeoffKg, helicopter.units, 'down')}`;
+    return { title, lines: ['Check the gauge'], action: refuelAction };
   }
   if (legFuelAction) {
     return { title: 'The leg needs a larger burn', action: legFuelAction };

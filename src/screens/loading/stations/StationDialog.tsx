@@ -12,7 +12,7 @@ import { formatArm, formatLateralArm } from '../../../lib/units/format';
 import { getArmFormat, getLateralArmFormat } from '../../../lib/units/numberFormats';
 import type { NumberInput } from '../../../lib/units/numberInput';
 import type { LoadedStation } from '../../../lib/weightBalance/loadedStations';
-import { isSeat } from '../useSeatSwap';
+import { isSeat } from '../isSeat';
 
 interface StationDialogProps {
   station: LoadedStation;

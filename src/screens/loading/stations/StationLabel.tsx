@@ -9,7 +9,6 @@ import type { StationLoad } from '../../../lib/records/flight';
 import type { Helicopter } from '../../../lib/records/helicopter';
 import { useAppStore } from '../../../lib/store/useAppStore';
 import { editActiveFlight } from '../../../lib/store/workingCopyActions';
-import { SPACING } from '../../../lib/theme/metrics';
 import { formatArm, formatLateralArm } from '../../../lib/units/format';
 import { updateStationLoad, type LoadedStation } from '../../../lib/weightBalance/loadedStations';
 import { StationDialog } from './StationDialog';
@@ -71,6 +70,6 @@ export function StationLabel({ station, helicopter }: StationLabelProps) {
 
 const styles = StyleSheet.create({
   button: { flex: 1, justifyContent: 'center' },
-  title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   titleText: { flexShrink: 1 },
 });

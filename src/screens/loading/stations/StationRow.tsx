@@ -16,10 +16,11 @@ import {
   type LoadedStation,
 } from '../../../lib/weightBalance/loadedStations';
 import { getStationFieldId } from '../fieldIds';
+import { isSeat } from '../isSeat';
 import { LoadField, type LoadFieldLinks } from '../LoadField';
 import { MaxLoadHint } from '../MaxLoadHint';
 import { RemovedLoadNotice } from '../RemovedLoadNotice';
-import { isSeat, type SeatSwap } from '../useSeatSwap';
+import type { SeatSwap } from '../useSeatSwap';
 import { StationLabel } from './StationLabel';
 
 interface StationRowProps extends LoadFieldLinks {
@@ -101,5 +102,5 @@ export const StationRow = memo((props: StationRowProps) => {
 }, isEqual);
 
 const styles = StyleSheet.create({
-  labelRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.xs },
+  labelRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
 });

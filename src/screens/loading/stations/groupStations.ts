@@ -1,24 +1,26 @@
 import { partition } from 'es-toolkit';
 import type { LoadedStation } from '../../../lib/weightBalance/loadedStations';
 import { getStationFieldId } from '../fieldIds';
-import { isSeat } from '../useSeatSwap';
+import { isSeat } from '../isSeat';
 
-export interface StationGroups {
-  seats: LoadedStation[];
-  cargo: LoadedStation[];
-  /** Whether a floor area has no row. */
-  hasFoldedRows: boolean;
+interface FoldOptions {
+  areFloorsUnfolded: boolean;
+  /** The fields that have the focus or invalid text, and so keep their rows. */
+  pinnedFieldIds: (string | null)[];
 }
 
-/** An empty floor area has no row, unless isUnfolded is true for its field id. */
+/** Selects the stations that get a row. Empty floor areas and empty removed stations get none. */
 export function groupStations(
   stations: LoadedStation[],
-  isUnfolded: (fieldId: string) => boolean,
-): StationGroups {
-  const visibleStations = stations.filter(
+  { areFloorsUnfolded, pinnedFieldIds }: FoldOptions,
+) {
+  const [visibleStations, hiddenStations] = partition(
+    stations,
     station =>
-      station.kind !== 'floor' || station.weightKg > 0 || isUnfolded(getStationFieldId(station)),
+      station.weightKg > 0 ||
+      pinnedFieldIds.includes(getStationFieldId(station)) ||
+      (station.kind === 'floor' ? areFloorsUnfolded : station.isOnHelicopter),
   );
   const [seats, cargo] = partition(visibleStations, isSeat);
-  return { seats, cargo, hasFoldedRows: visibleStations.length < stations.length };
+  return { seats, cargo, hasFoldedFloor: hiddenStations.some(({ kind }) => kind === 'floor') };
 }
