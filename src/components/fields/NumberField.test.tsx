@@ -110,6 +110,17 @@ describe('a lateral arm', () => {
     expect(screen.getByRole('button', { name: 'Change side of Field, now L' })).toBeOnTheScreen();
   });
 
+  test.each([
+    [0.36, '0.4 l', -0.4],
+    [-0.36, '0.4R', 0.4],
+  ])('at %d takes the side typed in %j', (initialValue, text, expected) => {
+    const onChange = renderField(format, initialValue);
+
+    fireEvent.changeText(getInput(), text);
+
+    expect(onChange).toHaveBeenLastCalledWith(expected);
+  });
+
   test('takes a side that was chosen before the digits', () => {
     const onChange = renderField(format, null);
 

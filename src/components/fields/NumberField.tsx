@@ -9,7 +9,7 @@ import {
   type NumberFormat,
   type NumberInput,
 } from '../../lib/units/numberInput';
-import { inheritSign, isNegativeText, removeSign, toggleSign } from '../../lib/units/signedText';
+import { applySide, isNegativeText, removeSign, toggleSign } from '../../lib/units/signedText';
 import { AppText } from '../AppText';
 import { BaseInput, type InputInstance } from './BaseInput';
 import { FieldFrame, type FieldLayoutProps } from './FieldFrame';
@@ -83,7 +83,9 @@ export function NumberField({
             autoFocus={autoFocus}
             placeholder={placeholder}
             value={sideLabels ? removeSign(signedText) : signedText}
-            onChangeText={text => changeText(sideLabels ? inheritSign(text, signedText) : text)}
+            onChangeText={text =>
+              changeText(sideLabels ? applySide(text, signedText, sideLabels) : text)
+            }
             onNext={onNext}
             onFocus={() => changeFocus(true)}
             onBlur={() => changeFocus(false)}

@@ -5,6 +5,11 @@ import { formatNumber, MINUS_SIGN } from './format';
 import { parseNumber, splitSign, type AmbiguousMark } from './parseNumber';
 import { isAbove, isBelow, roundToDecimals, type Rounding } from './rounding';
 
+export interface SideLabels {
+  negative: string;
+  positive: string;
+}
+
 /** The rules of one kind of number field. */
 export interface NumberFormat {
   unit: Pick<DisplayUnit, 'symbol' | 'factor'>;
@@ -17,7 +22,7 @@ export interface NumberFormat {
   /** The value of an empty field. When omitted, an empty field is invalid. */
   emptyValue?: number | null;
   /** Names for the two signs, such as L and R. When omitted, a negative value has a minus sign. */
-  sideLabels?: { negative: string; positive: string };
+  sideLabels?: SideLabels;
   /** Maps a valid value to the value that is stored. */
   normalizeValue?: (value: number) => number;
 }
