@@ -88,3 +88,15 @@ for (const [frontSeatLayout, rearSeatLayout] of [
     expect(boxes.filter(overlapsAnother)).toEqual([]);
   });
 }
+
+test('a name that is being typed survives a rotation', async ({ page }) => {
+  await openPreview(page, { helicopters: [buildHelicopter()], flights: [buildFlight()] });
+  await openTile(page, 'Loading');
+  await getButton(page, 'Name and arms of Pilot').tap();
+  await getField(page, 'Name').fill('Pilot 1');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await getButton(page, 'Done').click();
+
+  await expect(getButton(page, 'Pilot: Pilot 1, 85 kg')).toBeAttached();
+});

@@ -4,7 +4,7 @@ import type { LoadState } from './loadState';
 import { sumMoments, type MomentSum, type PointMass } from './moments';
 
 /** The arms of a total are its CG. */
-export interface MomentRow extends PointMass, MomentSum {
+interface MomentRow extends PointMass, MomentSum {
   label: string;
   isTotal: boolean;
 }

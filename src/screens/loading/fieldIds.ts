@@ -1,5 +1,4 @@
 export const FUEL_FIELD_ID = 'fuelTakeoff';
-export const BURN_FIELD_ID = 'fuelBurn';
 export const HOOK_FIELD_ID = 'hookLoad';
 
 const STATION_PREFIX = 'station:';

@@ -17,13 +17,13 @@ import {
 } from './loadBounds';
 
 /** Every load from min to max is inside the limits. */
-export interface LoadRange {
+interface LoadRange {
   min: LoadBound;
   max: LoadBound;
 }
 
 /** The two ranges differ only where the lateral limits for a heavy landing leave a gap. */
-export type LoadRanges =
+type LoadRanges =
   | { kind: 'found'; lightest: LoadRange; heaviest: LoadRange }
   | { kind: 'noLoad'; limit: LoadLimitName };
 

@@ -4,10 +4,10 @@ import { runWithRetry } from '../../../lib/store/runWithRetry';
 import { updateSettings } from '../../../lib/store/settingsActions';
 import { useAppState, useAppStore } from '../../../lib/store/useAppStore';
 import { useFlightEvaluation } from '../../../lib/store/useFlightEvaluation';
+import { BURN_FIELD_ID } from '../../../lib/store/useLegFuelAction';
 import { DISPLAY_UNITS } from '../../../lib/units/displayUnits';
 import { formatQuantity } from '../../../lib/units/format';
 import { getFuelMinuteUnit, getFuelUnits } from '../../../lib/weightBalance/fuelUnits';
-import { BURN_FIELD_ID } from '../fieldIds';
 import type { LoadFieldLinks } from '../LoadField';
 import { FuelField } from './FuelField';
 

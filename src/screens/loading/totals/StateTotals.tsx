@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Figure } from '../../../components/Figure';
+import { useLayoutClass } from '../../../components/layout/useLayoutClass';
 import { StatusText } from '../../../components/status/StatusText';
 import type { Units } from '../../../lib/records/fieldSchemas';
 import { SPACING } from '../../../lib/theme/metrics';
@@ -20,6 +21,7 @@ interface StateTotalsProps {
 
 /** The weight and both CGs at take-off or at landing, each in red when it is out. */
 export function StateTotals({ label, state, units, preset }: StateTotalsProps) {
+  const { isNarrow } = useLayoutClass();
   const weightUnit = DISPLAY_UNITS[units].weight;
   return (
     <View accessible testID={`totals:${label}`}>
@@ -35,7 +37,7 @@ export function StateTotals({ label, state, units, preset }: StateTotalsProps) {
         unit={weightUnit.symbol}
         color={state?.weightExcess ? 'error' : 'text'}
       />
-      <View style={styles.line}>
+      <View style={!isNarrow && styles.line}>
         <AppText preset="captionStrong" color={state?.longitudinalExcess ? 'error' : 'text'}>
           {`CG ${state ? formatArm(state.cgLongM, units) : NO_VALUE}`}
         </AppText>
