@@ -2,7 +2,7 @@ import { buildSampleFleet, SURVEY_HELICOPTER } from '../../dev/samples/sampleFle
 import { buildFileText } from '../../dev/testing/dataFiles';
 import { DEFAULT_SETTINGS } from '../../src/lib/records/settings';
 import { captureState } from '../support/captureState';
-import { getButton, getField } from '../support/preview';
+import { getButton, getField, openPreview } from '../support/preview';
 import { openSettings, pickImportFile } from '../support/settings';
 
 const fleet = buildSampleFleet(16);
@@ -20,6 +20,11 @@ captureState('settings-invalid-email', async page => {
   await openSettings(page, fleet);
   await getField(page, 'Recipient email').fill('ops@example');
   await getField(page, 'Recipient email').blur();
+});
+
+captureState('settings-keyboard-open', async page => {
+  await openSettings(page, { settings: { units: 'imperial' } }, { keyboard: 'true' });
+  await getField(page, 'Default fuel density').fill('0.8');
 });
 
 captureState('settings-restore-preview', async page => {
@@ -45,6 +50,20 @@ captureState('settings-restore-refused', async page => {
 captureState('settings-confirm-reset', async page => {
   await openSettings(page, fleet);
   await getButton(page, /^Reset all data/).click();
+});
+
+captureState('settings-confirm-reset-after-backup', async page => {
+  await openSettings(page, fleet, { mail: 'save' });
+  await getButton(page, /^Reset all data/).click();
+  await getButton(page, 'Back up first').click();
+  await page.getByText(/^Check that the backup/).waitFor();
+});
+
+captureState('export-format', async page => {
+  await openPreview(page, fleet);
+  await getButton(page, /^Helicopters,/).click();
+  await getButton(page, 'Actions for LN-OZZ').click();
+  await getButton(page, /^(Send|Email)/).click();
 });
 
 captureState('settings-about', openAbout);

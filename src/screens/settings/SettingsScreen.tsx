@@ -20,7 +20,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const entries = useSettingsEntries();
   const { sendBackup, backupDialog } = useBackup();
   const { startImport, importDialog } = useImport();
-  const { askToReset, resetDialog } = useReset(sendBackup);
+  const { askToReset, resetDialog } = useReset(() => sendBackup('mail'));
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   const { hasInvalidEmail, hasInvalidDensity, saveValidEntries } = entries;
 
@@ -46,7 +46,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             icon="email-outline"
             label="Email a backup"
             caption="Helicopters, flights and sent manifests"
-            onPress={() => saveEntriesThenRun(sendBackup)}
+            onPress={() => saveEntriesThenRun(() => sendBackup('mail'))}
+          />
+          <LinkRow
+            icon="tray-arrow-up"
+            label="Save a backup"
+            caption="To your files or a cloud drive"
+            onPress={() => saveEntriesThenRun(() => sendBackup('share'))}
           />
           <LinkRow
             icon="tray-arrow-down"

@@ -39,6 +39,15 @@ test('the emailed backup restores the checked flight on a new phone', async () =
   expect(screen.getByText('Checked')).toBeOnTheScreen();
 });
 
+test('Save a backup opens the share sheet on a phone that has a mail account', async () => {
+  const { share } = await renderApp(buildSampleFleet(1));
+  await pressButton('Settings');
+
+  await pressButton(/^Save a backup/);
+
+  expect(share.calls).toMatchObject([{ attachments: [{ mimeType: 'application/json' }] }]);
+});
+
 test('says that the backup is incomplete when reads fail', async () => {
   const { mail } = await sendBackup('failReads');
 

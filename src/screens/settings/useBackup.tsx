@@ -4,13 +4,14 @@ import { useSendFiles } from '../../components/export/useSendFiles';
 import { useShowMessage } from '../../components/MessageProvider';
 import { createBackupMessage } from '../../lib/backup/exportMessages';
 import { readBackup } from '../../lib/backup/readBackup';
+import type { SendChannel } from '../../lib/export/sendFiles';
 import { useAppStore } from '../../lib/store/useAppStore';
 import { formatCount } from '../../lib/units/format';
 
 /** unconfirmed is a draft in the mail app, or a composer or share sheet that reports nothing. */
 export type BackupOutcome = 'sent' | 'unconfirmed' | 'incomplete' | 'notSent';
 
-/** Emails a full backup. The caller renders backupDialog. */
+/** Emails or shares a full backup. The caller renders backupDialog. */
 export function useBackup() {
   const store = useAppStore();
   const showMessage = useShowMessage();
@@ -19,13 +20,13 @@ export function useBackup() {
     null,
   );
 
-  async function sendBackup(): Promise<BackupOutcome> {
+  async function sendBackup(channel: SendChannel): Promise<BackupOutcome> {
     let missingCount = 0;
     const { kind } = await sendMessage(async () => {
       const backup = await readBackup(store);
       missingCount = backup.missingCount;
       return createBackupMessage(backup, new Date());
-    });
+    }, channel);
     if (kind === 'cancelled' || kind === 'failed') {
       return 'notSent';
     }
