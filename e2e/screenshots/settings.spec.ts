@@ -63,7 +63,7 @@ captureState('export-format', async page => {
   await openPreview(page, fleet);
   await getButton(page, /^Helicopters,/).click();
   await getButton(page, 'Actions for LN-OZZ').click();
-  await getButton(page, /^(Send|Email)/).click();
+  await getButton(page, 'Send by email').click();
 });
 
 captureState('settings-about', openAbout);

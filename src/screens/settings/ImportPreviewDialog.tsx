@@ -103,7 +103,7 @@ export function ImportPreviewDialog({
       actions={canImport ? importActions : [{ label: 'Close', onPress: onCancel }]}
     >
       {preview.notes.map(note => (
-        <StatusBanner key={note} status="caution" size="compact" message={note} isRounded />
+        <StatusBanner key={note} status="unknown" size="compact" message={note} isRounded />
       ))}
       {preview.groups.map(group => (
         <Fragment key={group.relation}>

@@ -54,7 +54,7 @@ export function useReset(sendBackup: () => Promise<BackupOutcome>) {
       <IconRow icon="helicopter" title={question.countsText} />
       <IconRow icon="cog-outline" title="Your settings and any unsaved edits" />
       {question.note !== undefined && (
-        <StatusBanner status="caution" size="compact" message={question.note} isRounded />
+        <StatusBanner status="unknown" size="compact" message={question.note} isRounded />
       )}
       <Button
         label="Back up first"
