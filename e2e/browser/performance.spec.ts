@@ -4,6 +4,8 @@ import { dragByTouch } from '../support/dragByTouch';
 import { getButton, getField, openPreview, openTile, test } from '../support/preview';
 
 const SMALL_PHONE = { width: 320, height: 568 };
+/** 390 × 844 less the status bar and the home indicator, which the preview does not have. */
+const PHONE_SAFE_AREA = { width: 390, height: 763 };
 
 async function openPerformance(page, query = {}) {
   await openPreview(page, { helicopters: [SURVEY_HELICOPTER], flights: [SURVEY_FLIGHT] }, query);
@@ -77,6 +79,7 @@ test('the results follow a touch drag on the OAT slider', async ({ page }) => {
 });
 
 test('all six results and both sliders are in view on a phone', async ({ page }) => {
+  await page.setViewportSize(PHONE_SAFE_AREA);
   await openPerformance(page);
 
   await expect(getButton(page, /^IGE max weight,/)).toBeInViewport({ ratio: 1 });

@@ -42,7 +42,7 @@ const PenaltySwitch = memo(({ name, value, units, cruiseMode }: PenaltySwitchPro
   const store = useAppStore();
   const { label, hoverWeightKg, climbFpm, fuelPercent } = PENALTIES[name];
   const hoverCost =
-    hoverWeightKg > 0 ? `Hover ${formatWeight(-hoverWeightKg, units)}` : 'Off to hover';
+    hoverWeightKg > 0 ? `Hover ${formatWeight(-hoverWeightKg, units)}` : 'Not in the hover';
   return (
     <SwitchRow
       label={label}

@@ -68,6 +68,8 @@ export function HoverChartCard({
       >
         {size => <HoverChart {...size} evaluation={evaluation} limitType={limitType} />}
       </ChartFrame>
+      {!description.figure && <Footnote text={description.note} />}
+      <NegativeAltitudeNote pressureAltitudeFt={flight.pressureAltitudeFt} />
       <ChartLegend
         entries={[
           {
@@ -84,8 +86,6 @@ export function HoverChartCard({
           { label: 'Chart ends', lineStyle: CHART_BOUNDARY_STYLE },
         ]}
       />
-      {!description.figure && <Footnote text={description.note} />}
-      <NegativeAltitudeNote pressureAltitudeFt={flight.pressureAltitudeFt} />
       {getHoverCorrections(helicopter, flight).map(({ label, amount }) => (
         <Footnote key={label} text={`${label}: ${formatWeight(amount, units)}, not drawn.`} />
       ))}

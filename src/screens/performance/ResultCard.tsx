@@ -41,7 +41,7 @@ export function ResultCard({ title, description, onPress }: ResultCardProps) {
         <AppText preset="captionStrong" color="textSecondary" style={styles.title}>
           {title}
         </AppText>
-        {onPress && <Icon name="chevron-right" size={18} color="primary" />}
+        {onPress && <Icon name="chevron-right" size={16} color="primary" />}
       </View>
       {hasFigureLine && (
         <View style={styles.figure}>
@@ -60,7 +60,8 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     flexBasis: '40%',
-    paddingVertical: SPACING.sm,
+    paddingTop: 6,
+    paddingBottom: 7,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.card,
@@ -69,6 +70,10 @@ const styles = StyleSheet.create({
   fullWidthCard: { flexBasis: '100%' },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingRight: 2 },
   title: { flex: 1 },
-  figure: { minHeight: TEXT_PRESETS.result.lineHeight, justifyContent: 'center' },
-  note: { marginBottom: 'auto', paddingBottom: 3 },
+  figure: {
+    minHeight: TEXT_PRESETS.result.lineHeight,
+    marginVertical: -3,
+    justifyContent: 'center',
+  },
+  note: { marginBottom: 'auto', paddingBottom: 2 },
 });

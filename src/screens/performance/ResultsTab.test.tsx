@@ -44,8 +44,8 @@ describe('results', () => {
   test('a hook load counts for every margin but IGE', async () => {
     await openPerformance({ helicopter: SWING_HOOK, flight: { hookLoadKg: 500 } });
 
-    expect(screen.getByLabelText('Margins with 500 kg on the hook: 2,085 kg')).toBeOnTheScreen();
-    expect(screen.getByLabelText('IGE margin without it: 1,585 kg')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Take-off with 500 kg on the hook: 2,085 kg')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Without it, for IGE: 1,585 kg')).toBeOnTheScreen();
   });
 
   test('a negative pressure altitude is said to be read at 0 ft', async () => {

@@ -43,13 +43,10 @@ function ComparedWeights() {
   return (
     <View>
       <ValueRow
-        label={`Margins with ${formatWeight(flight.hookLoadKg, helicopter.units)} on the hook`}
+        label={`Take-off with ${formatWeight(flight.hookLoadKg, helicopter.units)} on the hook`}
         value={ogeWeight}
       />
-      <ValueRow
-        label="IGE margin without it"
-        value={formatWeight(ige.weightKg, helicopter.units)}
-      />
+      <ValueRow label="Without it, for IGE" value={formatWeight(ige.weightKg, helicopter.units)} />
     </View>
   );
 }

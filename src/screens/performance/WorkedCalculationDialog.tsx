@@ -23,11 +23,11 @@ function Step({ stepNumber, step }: { stepNumber: number; step: WorkedStep }) {
       {lines.map(({ label, value, isOutcome }) => (
         <ValueRow key={label} label={label} value={value} isEmphasized={isOutcome} />
       ))}
-      {notes.length > 0 && (
-        <AppText preset="caption" color="textSecondary">
-          {notes.join('\n')}
+      {notes.map(note => (
+        <AppText key={note} preset="caption" color="textSecondary">
+          {note}
         </AppText>
-      )}
+      ))}
     </View>
   );
 }
@@ -57,6 +57,9 @@ export function WorkedCalculationDialog({ name, onClose }: WorkedCalculationDial
       {steps.map((step, index) => (
         <Step key={step.title} stepNumber={index + 1} step={step} />
       ))}
+      {steps.length > 0 && (
+        <Footnote text="Each step uses unrounded figures, so a sum shown here may differ by 1." />
+      )}
     </Dialog>
   );
 }

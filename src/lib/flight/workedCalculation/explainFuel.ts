@@ -19,7 +19,7 @@ function describePlanningRate({ leg, oatC }: Flight): string {
     return 'The planning rate is the one that you typed on the E6B.';
   }
   const cruise = formatConditions({ pressureAltitudeFt: leg?.cruiseAltitudeFt ?? 0, oatC });
-  return `The planning rate is this chart at ${cruise}: the leg’s cruise altitude, set on the E6B. The rate at a high hover site would understate a low leg.`;
+  return `The planning rate is this chart, corrected, at the cruise altitude set on the E6B (${cruise}). The rate at a high hover site would understate a low leg.`;
 }
 
 function explainReserve({ helicopter: { units }, flight, fuelPlan }: FlightEvaluation): WorkedStep {

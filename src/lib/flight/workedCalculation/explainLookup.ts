@@ -51,7 +51,7 @@ function describeInterval(interval: AxisInterval, format: (value: number) => str
   const { input, fraction, lowerNode, upperNode } = interval;
   return (
     isBetweenNodes(interval) &&
-    `${format(input)} is ${formatNumber(fraction * 100)}% of the way from ${format(lowerNode)} to ${format(upperNode)}.`
+    `${format(input)} lies ${formatNumber(fraction * 100)}% from ${format(lowerNode)} to ${format(upperNode)}.`
   );
 }
 
