@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getRouteLabels, renderE6b, tapMap } from '../../dev/testing/mapActions';
-import { enterText, pressButton } from '../../dev/testing/userActions';
+import { enterText } from '../../dev/testing/userActions';
 
 /** One degree east along the equator. */
 async function tapPoints60NmApart() {
@@ -14,8 +14,7 @@ test('check 7: 60 NM at TAS 100 with variation 5E gives the true track − 5 and
   await tapPoints60NmApart();
   await enterText('TAS', '100');
   await enterText('Wind', '0');
-  await enterText('Variation', '5');
-  await pressButton('Change side of Variation, now W');
+  await enterText('Variation', '5E');
 
   expect(screen.getByLabelText('Distance, 60.0 NM')).toBeOnTheScreen();
   expect(screen.getByLabelText('True track, 090° T')).toBeOnTheScreen();

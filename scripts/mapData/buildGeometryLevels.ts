@@ -15,7 +15,7 @@ interface LevelOptions {
 }
 
 const LEVELS: LevelOptions[] = [
-  { minZoom: 0, tileZoom: 1, scale: '110m', extent: 2048, tolerance: 5, minLakeKm2: 15000 },
+  { minZoom: 0, tileZoom: 2, scale: '110m', extent: 1024, tolerance: 5, minLakeKm2: 15000 },
   { minZoom: 2, tileZoom: 3, scale: '110m', extent: 1024, tolerance: 2, minLakeKm2: 5000 },
   { minZoom: 3.5, tileZoom: 4, scale: '50m', extent: 1024, tolerance: 5, minLakeKm2: 2000 },
   { minZoom: 4.5, tileZoom: 5, scale: '50m', extent: 1024, tolerance: 3, minLakeKm2: 500 },

@@ -1,4 +1,4 @@
-import type { Point, Size } from '../map/screenGeometry';
+import type { Point, Size } from '../charts/geometry';
 import type { LegResult } from '../records/leg';
 import { convertDegreesToRadians } from './angles';
 

@@ -20,10 +20,15 @@ export class CollisionIndex {
   }
 
   hasCollision(rectangle: Rectangle): boolean {
+    const left = rectangle.x;
+    const right = left + rectangle.width;
     const lastRow = Math.floor((rectangle.y + rectangle.height) / ROW_HEIGHT_PT);
     for (let row = Math.floor(rectangle.y / ROW_HEIGHT_PT); row <= lastRow; row++) {
-      if (this.rows.get(row)?.some(other => hasOverlap(rectangle, other))) {
-        return true;
+      for (const other of this.rows.get(row) ?? []) {
+        // Most of a row lies to one side. Hermes has no JIT, so skipping the call for those pays.
+        if (other.x < right && other.x + other.width > left && hasOverlap(rectangle, other)) {
+          return true;
+        }
       }
     }
     return false;

@@ -1,4 +1,5 @@
-import { formatPolyline, getDistancePt, type Point } from './screenGeometry';
+import type { Point } from '../charts/geometry';
+import { formatPolyline, getDistancePt } from './screenGeometry';
 
 const HALF_WIDTH_RATIO = 0.45;
 

@@ -97,10 +97,10 @@ test.each([
   expect([...towns, ...airfields]).toContainEqual(expect.objectContaining({ name, kind }));
 });
 
-test('includes places in the overscan', () => {
+test('leaves out places in the overscan, whose labels the view would cut', () => {
   const { towns } = buildSceneAt(47, 8, 8, { overscanPt: 100 });
 
-  expect(towns.some(town => town.x < 0)).toBe(true);
+  expect(towns.some(town => town.x < 0)).toBe(false);
 });
 
 test('overlaps no label with another or with a reserved rectangle', () => {

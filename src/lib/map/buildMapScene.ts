@@ -19,7 +19,7 @@ export interface MapSceneInput {
   mapData: MapData;
   /** Its viewport must be within the limits of clampViewport. */
   view: MapView;
-  /** How far to draw beyond each side of the view, for a pan to reveal. */
+  /** How far to draw land and the graticule beyond each side of the view, for a pan to reveal. */
   overscanPt?: number;
   /** Areas to keep free of places: buttons, the scale bar, route markers and their labels. */
   reservedRectangles?: Rectangle[];
@@ -70,7 +70,7 @@ export function buildMapScene({
   const bounds = getDrawingBounds(size, overscanPt);
   const places = mapData.placeLevels
     .filter(level => level.minZoom <= viewport.zoom)
-    .flatMap(level => selectPlaces(level, frame, bounds));
+    .flatMap(level => selectPlaces(level, frame, { x: 0, y: 0, ...size }));
   const routeRectangles = (route?.samples ?? []).map(sample =>
     createSquare(sample, ROUTE_SAMPLE_SPACING_PT / 2),
   );

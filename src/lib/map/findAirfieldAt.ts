@@ -1,8 +1,9 @@
 import { minBy } from 'es-toolkit';
+import type { Point } from '../charts/geometry';
 import type { Coordinates } from '../e6b/coordinates';
 import type { MapScene } from './buildMapScene';
 import { unprojectFromScreen } from './projection';
-import { createSquare, getDistancePt, hasOverlap, type Point } from './screenGeometry';
+import { createSquare, getDistancePt, hasOverlap } from './screenGeometry';
 
 /** Half of the 44 pt touch target. */
 export const HIT_RADIUS_PT = 22;

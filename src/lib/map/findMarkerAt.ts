@@ -1,5 +1,6 @@
+import type { Point } from '../charts/geometry';
 import { HIT_RADIUS_PT } from './findAirfieldAt';
-import { getDistancePt, type Point } from './screenGeometry';
+import { getDistancePt } from './screenGeometry';
 
 /** Returns the nearest marker within reach of a finger at point. */
 export function findMarkerAt<Marker extends Point>(markers: Marker[], point: Point): Marker | null {

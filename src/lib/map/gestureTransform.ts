@@ -1,3 +1,4 @@
+import type { Size } from '../charts/geometry';
 import type { MapViewport } from '../records/settings';
 import {
   getWorldSizePt,
@@ -5,7 +6,6 @@ import {
   unprojectFromFrame,
   type WorldFrame,
 } from './projection';
-import type { Size } from './screenGeometry';
 import { clampViewport, getMinZoom, MAX_ZOOM } from './viewport';
 
 /** The viewport limits as plain numbers, for use on the UI thread. */

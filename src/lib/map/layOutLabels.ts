@@ -1,15 +1,10 @@
 import { partition } from 'es-toolkit';
+import type { Point, Size } from '../charts/geometry';
 import { TEXT_PRESETS } from '../theme/typography';
 import { CollisionIndex } from './CollisionIndex';
 import { estimateTextWidthPt } from './estimateTextWidth';
 import { SYMBOL_RADIUS_PT } from './placeSymbols';
-import {
-  createSquare,
-  isInsideView,
-  type Point,
-  type Rectangle,
-  type Size,
-} from './screenGeometry';
+import { createSquare, isInsideView, type Rectangle } from './screenGeometry';
 import type { Place } from './selectPlaces';
 
 const { fontSize: FONT_SIZE_PT, lineHeight: LINE_HEIGHT_PT } = TEXT_PRESETS.tick;
@@ -89,11 +84,14 @@ export function layOutLabels({
       continue;
     }
     const isObstructed = !hasSymbol || route.hasCollision(getSymbolBounds(place));
-    const isInOverscan = !isInsideView(createSquare(place, 0), size);
     const labelBounds = (isObstructed ? OBSTRUCTED_GAPS_PT : GAPS_PT)
       .flatMap(gapPt => listLabelBounds(place, gapPt))
-      .filter(bounds => isInOverscan || isInsideView(bounds, size))
-      .find(bounds => !occupied.hasCollision(bounds) && !route.hasCollision(bounds));
+      .find(
+        bounds =>
+          isInsideView(bounds, size) &&
+          !occupied.hasCollision(bounds) &&
+          !route.hasCollision(bounds),
+      );
     if (labelBounds) {
       occupied.addRectangle(labelBounds);
       const labelOrigin = {

@@ -1,4 +1,6 @@
-import { minBy } from 'es-toolkit';
+import type { Point, Size } from '../charts/geometry';
+import type { Box } from '../charts/geometry';
+import { positionLabels } from '../charts/positionLabels';
 import { LEG_END_LABELS, LEG_ENDS, type LegEnd, type LegPoints } from '../e6b/legPoints';
 import { TEXT_PRESETS } from '../theme/typography';
 import { buildArrowheadPath } from './buildArrowheadPath';
@@ -8,19 +10,21 @@ import { projectRoute, type ScreenRoute } from './projectRoute';
 import {
   createRectangle,
   createSquare,
+  formatPolyline,
   getDistancePt,
   getDrawingBounds,
   hasOverlap,
   isInsideView,
-  type Point,
   type Rectangle,
-  type Size,
 } from './screenGeometry';
 
 export const MARKER_RADIUS_PT = 9;
 export const ROUTE_FONT_SIZE_PT = TEXT_PRESETS.captionStrong.fontSize;
 
-const ARROWHEAD_LENGTH_PT = 13;
+const ARROWHEAD_LENGTH_PT = 15;
+/** The arrowhead's tip lies under the marker's ring. */
+const ARROWHEAD_OFFSET_PT = MARKER_RADIUS_PT - 2;
+const NAME_PADDING_PT = 3;
 const MAX_NAME_LENGTH = 24;
 /** Fits the longest text, so that the layout does not depend on the results. */
 export const HEADING_LABEL_SIZE: Size = { width: 132, height: 28 };
@@ -28,14 +32,6 @@ const TRACK_LABEL_SIZE: Size = { width: 68, height: 16 };
 const TRACK_LABEL_OFFSET_PT = 32;
 /** A shorter line has no room for the track label. */
 const MIN_TRACK_LABEL_LINE_PT = 140;
-const LABEL_GAPS_PT = [12, 30, 48];
-const LABEL_DIRECTIONS: Point[] = [
-  { x: 0, y: -1 },
-  { x: 0, y: 1 },
-  { x: 1, y: 0 },
-  { x: -1, y: 0 },
-];
-const COLLISION_COSTS = { outsideView: 100, rectangle: 10, line: 1 };
 
 export interface RouteMarker extends Point {
   end: LegEnd;
@@ -50,6 +46,8 @@ export interface RouteLayout {
   /** Undefined until both points are set. */
   line?: ScreenRoute;
   arrowheadPath: string;
+  /** Joins each label that found no room next to its anchor to that anchor. */
+  leaderPath: string;
   headingLabelCenter: Point | null;
   /** Beside the start of the line, where the initial track applies. */
   trackLabelCenter: Point | null;
@@ -64,26 +62,21 @@ interface RouteLayoutInput {
   overscanPt: number;
 }
 
-function listCentersAround(anchor: Point, { width, height }: Size): Point[] {
-  return LABEL_GAPS_PT.flatMap(gapPt =>
-    LABEL_DIRECTIONS.map(({ x, y }) => ({
-      x: anchor.x + x * (gapPt + width / 2),
-      y: anchor.y + y * (gapPt + height / 2),
-    })),
-  );
+function convertToBox({ x, y, width, height }: Rectangle): Box {
+  return { left: x, top: y, right: x + width, bottom: y + height };
 }
 
 /** Returns the arrowhead that touches the destination's marker. */
 function buildRouteArrowhead({ samples, to }: ScreenRoute): string {
   const tail = samples
-    .filter(sample => getDistancePt(sample, to) > MARKER_RADIUS_PT + ARROWHEAD_LENGTH_PT)
+    .filter(sample => getDistancePt(sample, to) > ARROWHEAD_OFFSET_PT + ARROWHEAD_LENGTH_PT)
     .at(-1);
   if (!tail) {
     return '';
   }
-  const ratio = (MARKER_RADIUS_PT - 2) / getDistancePt(tail, to);
+  const ratio = ARROWHEAD_OFFSET_PT / getDistancePt(tail, to);
   const tip = { x: to.x + (tail.x - to.x) * ratio, y: to.y + (tail.y - to.y) * ratio };
-  return buildArrowheadPath(tail, tip, ARROWHEAD_LENGTH_PT + 2);
+  return buildArrowheadPath(tail, tip, ARROWHEAD_LENGTH_PT);
 }
 
 function shortenName(name: string): string {
@@ -98,7 +91,6 @@ export function layOutRoute({
 }: RouteLayoutInput): RouteLayout {
   const { from, to } = points;
   const line = from && to ? projectRoute({ view, from, to, overscanPt }) : undefined;
-  const lineRectangles = (line?.samples ?? []).map(sample => createSquare(sample, 3));
   const drawingBounds = getDrawingBounds(view.size, overscanPt);
   const ends = LEG_ENDS.flatMap(end => {
     const point = points[end];
@@ -106,34 +98,42 @@ export function layOutRoute({
     return point ? [{ end, name, ...projectToScreen(view, point) }] : [];
   }).filter(end => hasOverlap(createSquare(end, MARKER_RADIUS_PT), drawingBounds));
   const occupiedRectangles = controlRectangles.concat(
-    ends.map(end => createSquare(end, MARKER_RADIUS_PT + 2)),
+    ends.map(end => createSquare(end, MARKER_RADIUS_PT)),
   );
+  let leaderPath = '';
 
-  function getCost(bounds: Rectangle): number {
-    const overlapsBounds = (other: Rectangle) => hasOverlap(bounds, other);
-    return (
-      (isInsideView(bounds, view.size) ? 0 : COLLISION_COSTS.outsideView) +
-      occupiedRectangles.filter(overlapsBounds).length * COLLISION_COSTS.rectangle +
-      (lineRectangles.some(overlapsBounds) ? COLLISION_COSTS.line : 0)
-    );
-  }
-
-  /** Reserves and returns the nearest centre around anchor at which a label covers the least. */
-  function placeLabel(anchor: Point, size: Size, { canCoverLine = false } = {}): Point {
-    const fitsOnAnchor =
-      canCoverLine && getCost(createRectangle(anchor, size)) <= COLLISION_COSTS.line;
-    const candidates = fitsOnAnchor ? [anchor] : listCentersAround(anchor, size);
-    const center = minBy(candidates, point => getCost(createRectangle(point, size))) ?? anchor;
+  /** Reserves and returns the centre beside anchor at which a label covers the least. */
+  function placeLabel(anchor: Point, size: Size): Point {
+    const [label] = positionLabels([{ text: '', anchor, size }], {
+      fontSize: ROUTE_FONT_SIZE_PT,
+      bounds: convertToBox({ x: 0, y: 0, ...view.size }),
+      polylines: line?.polylines ?? [],
+      reservedBoxes: occupiedRectangles.map(convertToBox),
+    });
+    if (label?.leaderEnd) {
+      leaderPath += formatPolyline([anchor, label.leaderEnd]);
+    }
+    const center = label?.center ?? anchor;
     occupiedRectangles.push(createRectangle(center, size));
     return center;
   }
 
-  const headingLabelCenter = line?.labelAnchor
-    ? placeLabel(line.labelAnchor, HEADING_LABEL_SIZE, { canCoverLine: true })
-    : null;
+  /** Puts the heading label on the line if there is room, and beside it otherwise. */
+  function placeHeadingLabel(anchor: Point): Point {
+    const bounds = createRectangle(anchor, HEADING_LABEL_SIZE);
+    const isObstructed = occupiedRectangles.some(other => hasOverlap(bounds, other));
+    if (isObstructed || !isInsideView(bounds, view.size)) {
+      return placeLabel(anchor, HEADING_LABEL_SIZE);
+    }
+    occupiedRectangles.push(bounds);
+    return anchor;
+  }
+
+  const headingLabelCenter = line?.labelAnchor ? placeHeadingLabel(line.labelAnchor) : null;
   const markers = ends.map(end => {
-    const width = estimateTextWidthPt(end.name, ROUTE_FONT_SIZE_PT);
-    return { ...end, nameCenter: placeLabel(end, { width, height: ROUTE_FONT_SIZE_PT + 3 }) };
+    const width = estimateTextWidthPt(end.name, ROUTE_FONT_SIZE_PT) + 2 * NAME_PADDING_PT;
+    const height = ROUTE_FONT_SIZE_PT + 2 * NAME_PADDING_PT;
+    return { ...end, nameCenter: placeLabel(end, { width, height }) };
   });
   const isDrawn = (end: LegEnd) => markers.some(marker => marker.end === end);
   const trackAnchor =
@@ -143,5 +143,13 @@ export function layOutRoute({
   const trackLabelCenter = trackAnchor ? placeLabel(trackAnchor, TRACK_LABEL_SIZE) : null;
   const arrowheadPath = line && isDrawn('to') ? buildRouteArrowhead(line) : '';
 
-  return { markers, line, arrowheadPath, headingLabelCenter, trackLabelCenter, occupiedRectangles };
+  return {
+    markers,
+    line,
+    arrowheadPath,
+    leaderPath,
+    headingLabelCenter,
+    trackLabelCenter,
+    occupiedRectangles,
+  };
 }

@@ -1,9 +1,10 @@
 import { clamp } from 'es-toolkit';
+import type { Size } from '../charts/geometry';
 import type { Coordinates } from '../e6b/coordinates';
 import type { MapViewport } from '../records/settings';
 import { getFrameViewport } from './gestureTransform';
 import { getWorldFrame, type MapView } from './projection';
-import type { Rectangle, Size } from './screenGeometry';
+import type { Rectangle } from './screenGeometry';
 import { clampViewport, fitViewportToLeg, getWorldViewport, POSITION_ZOOM } from './viewport';
 
 /** What the map is to show, whatever its size. */

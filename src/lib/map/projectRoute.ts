@@ -1,17 +1,12 @@
 import { pairs } from 'd3-array';
 import { geoMercator, geoStream } from 'd3-geo';
 import { noop } from 'es-toolkit';
+import type { Point } from '../charts/geometry';
 import type { Coordinates } from '../e6b/coordinates';
 import { getInitialBearingDeg } from '../e6b/greatCircle';
 import { clampLatitudeDeg } from './mercator';
 import { getWorldFrame, projectToScreen, type MapView } from './projection';
-import {
-  formatPolyline,
-  getDistancePt,
-  getDrawingBounds,
-  type Point,
-  type Rectangle,
-} from './screenGeometry';
+import { formatPolyline, getDistancePt, getDrawingBounds, type Rectangle } from './screenGeometry';
 
 export const ROUTE_SAMPLE_SPACING_PT = 8;
 const CURVE_TOLERANCE_PT = 0.25;
@@ -22,6 +17,8 @@ export interface ScreenRoute {
   to: Point;
   /** SVG path data, clipped to the drawing bounds. Empty when the leg has no defined track. */
   path: string;
+  /** The vertices of path. */
+  polylines: Point[][];
   /** Points along path, at most ROUTE_SAMPLE_SPACING_PT apart. */
   samples: Point[];
   /** The middle of the part inside the view, for the heading label. Null when no part is. */
@@ -86,6 +83,7 @@ export function projectRoute({ view, from, to, overscanPt = 0 }: RouteInput): Sc
     from: projectToScreen(view, from),
     to: projectToScreen(view, to),
     path: polylines.map(formatPolyline).join(''),
+    polylines,
     samples,
     labelAnchor: visibleSamples[Math.floor(visibleSamples.length / 2)] ?? null,
   };

@@ -1,7 +1,7 @@
+import type { Point, Size } from '../charts/geometry';
 import type { Coordinates } from '../e6b/coordinates';
 import type { MapViewport } from '../records/settings';
 import { getWorldOffsetX, projectToWorld, unprojectFromWorld } from './mercator';
-import type { Point, Size } from './screenGeometry';
 
 const WORLD_SIZE_AT_ZOOM_0_PT = 256;
 

@@ -1,13 +1,4 @@
-/** A position in points, from the top left corner of the map view. */
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Point, Size } from '../charts/geometry';
 
 /** x and y are the top left corner. */
 export interface Rectangle extends Point, Size {}
@@ -22,7 +13,8 @@ export function createRectangle(center: Point, { width, height }: Size): Rectang
 }
 
 export function createSquare(center: Point, radiusPt: number): Rectangle {
-  return createRectangle(center, { width: 2 * radiusPt, height: 2 * radiusPt });
+  const sidePt = 2 * radiusPt;
+  return { x: center.x - radiusPt, y: center.y - radiusPt, width: sidePt, height: sidePt };
 }
 
 /** Returns the rectangle of a view of the given size, extended by overscanPt on every side. */

@@ -1,3 +1,4 @@
+import type { Point } from '../charts/geometry';
 import {
   PLACE_FIELD_COUNT,
   PLACE_FIELD_SEPARATOR,
@@ -8,7 +9,7 @@ import {
   type PlaceLevel,
 } from './mapData';
 import type { WorldFrame } from './projection';
-import type { Point, Rectangle } from './screenGeometry';
+import type { Rectangle } from './screenGeometry';
 import { selectTiles } from './selectTiles';
 
 export interface Place extends Point {

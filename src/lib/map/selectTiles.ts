@@ -1,6 +1,7 @@
+import type { Point } from '../charts/geometry';
 import { getTileKey } from './mapData';
 import type { WorldFrame } from './projection';
-import type { Point, Rectangle } from './screenGeometry';
+import type { Rectangle } from './screenGeometry';
 
 /** x and y are the north-west corner in view coordinates. */
 export interface VisibleTile extends Point {

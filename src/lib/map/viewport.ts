@@ -1,11 +1,12 @@
 import { geoInterpolate } from 'd3-geo';
 import { clamp, range } from 'es-toolkit';
+import type { Size } from '../charts/geometry';
 import type { Coordinates } from '../e6b/coordinates';
 import { getInitialBearingDeg } from '../e6b/greatCircle';
 import type { MapViewport } from '../records/settings';
 import { getWorldOffsetX, projectToWorld, unprojectFromWorld, type WorldPoint } from './mercator';
 import { getWorldSizePt, getZoomForWorldSize, type MapView } from './projection';
-import type { Rectangle, Size } from './screenGeometry';
+import type { Rectangle } from './screenGeometry';
 
 /** 38 m per point at the equator. */
 export const MAX_ZOOM = 12;

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
-import type { Point } from '../../../lib/map/screenGeometry';
+import type { Point } from '../../../lib/charts/geometry';
 import { useColors } from '../../../lib/theme/ColorsContext';
 
 /** Wide enough to show around a gloved finger. */

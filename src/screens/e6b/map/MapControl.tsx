@@ -11,7 +11,8 @@ import {
 } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useElementSize } from '../../../components/layout/useElementSize';
-import type { Rectangle, Size } from '../../../lib/map/screenGeometry';
+import type { Size } from '../../../lib/charts/geometry';
+import type { Rectangle } from '../../../lib/map/screenGeometry';
 import { useColors } from '../../../lib/theme/ColorsContext';
 import { RADIUS, SPACING } from '../../../lib/theme/metrics';
 

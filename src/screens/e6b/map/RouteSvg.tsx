@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { ChartLabel } from '../../../components/charts/ChartLabel';
+import type { Point } from '../../../lib/charts/geometry';
 import { formatHeadingLabel } from '../../../lib/e6b/formatLegResults';
 import { estimateTextWidthPt } from '../../../lib/map/estimateTextWidth';
 import {
@@ -9,7 +10,7 @@ import {
   ROUTE_FONT_SIZE_PT,
   type RouteLayout,
 } from '../../../lib/map/layOutRoute';
-import { createRectangle, type Point, type Rectangle } from '../../../lib/map/screenGeometry';
+import { createRectangle, type Rectangle } from '../../../lib/map/screenGeometry';
 import type { LegResult } from '../../../lib/records/leg';
 import { useColors } from '../../../lib/theme/ColorsContext';
 import { SPACING } from '../../../lib/theme/metrics';
@@ -52,6 +53,7 @@ export function RouteSvg({ bounds, route, results }: RouteSvgProps) {
   const { line, markers, headingLabelCenter, trackLabelCenter } = route;
   return (
     <MapSvg bounds={bounds} testID="route">
+      <Path d={route.leaderPath} fill="none" stroke={colors.mapRoute} strokeOpacity={0.6} />
       {line && (
         <Path d={line.path} fill="none" stroke={colors.mapRoute} strokeWidth={ROUTE_WIDTH_PT} />
       )}

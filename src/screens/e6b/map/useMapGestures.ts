@@ -8,6 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import { clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Point } from '../../../lib/charts/geometry';
 import type { Coordinates } from '../../../lib/e6b/coordinates';
 import type { LegEnd } from '../../../lib/e6b/legPoints';
 import { findMarkerAt } from '../../../lib/map/findMarkerAt';
@@ -24,7 +25,6 @@ import {
   type MapView,
   type WorldFrame,
 } from '../../../lib/map/projection';
-import type { Point } from '../../../lib/map/screenGeometry';
 import type { MapViewport } from '../../../lib/records/settings';
 
 /** A touch that moves further is a pan or a drag, not a tap. */

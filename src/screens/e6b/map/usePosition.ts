@@ -12,7 +12,7 @@ export type PositionStatus = 'checkingPermission' | 'ready' | 'locating' | 'deni
 
 const FAILURE_MESSAGES = {
   denied: `To use your position, allow location for ${APP_NAME} in the phone's settings`,
-  timeout: 'No GPS fix yet. Try again in the open, or tap the map',
+  timeout: 'No GPS fix. Try again, or tap the map',
   unavailable: 'Position unavailable. Check that location is on, or tap the map',
 };
 

@@ -54,7 +54,8 @@ export function FuelResult({ results }: LegResultsProps) {
 
 /** The eight outputs. */
 export function LegResults({ results }: LegResultsProps) {
-  const { isNarrow } = useLayoutClass();
+  const { isNarrow, isLargeText } = useLayoutClass();
+  const hasShortLabels = isNarrow || isLargeText;
   return (
     <View style={styles.results}>
       <View style={styles.row}>
@@ -62,14 +63,14 @@ export function LegResults({ results }: LegResultsProps) {
           results={results}
           name="magHeadingDeg"
           label="Magnetic heading"
-          shortLabel={isNarrow ? 'Mag. heading' : undefined}
+          shortLabel={hasShortLabels ? 'Mag. heading' : undefined}
           preset="display"
         />
         <Result
           results={results}
           name="eteMin"
           label="Time en route"
-          shortLabel={isNarrow ? 'Time' : undefined}
+          shortLabel={hasShortLabels ? 'Time' : undefined}
           preset="result"
         />
         <FuelResult results={results} />

@@ -5,11 +5,12 @@ import { AppText } from '../../../components/AppText';
 import { ChartFrame } from '../../../components/charts/ChartFrame';
 import { ChartLabel } from '../../../components/charts/ChartLabel';
 import { useLayoutClass } from '../../../components/layout/useLayoutClass';
+import type { Size } from '../../../lib/charts/geometry';
 import { formatVelocity, formatWind } from '../../../lib/e6b/formatLegResults';
 import { layOutWindTriangle, type WindTriangleLayout } from '../../../lib/e6b/layOutWindTriangle';
 import { getLegDraft } from '../../../lib/flight/legDraft';
 import { buildArrowheadPath } from '../../../lib/map/buildArrowheadPath';
-import { formatPolyline, getDistancePt, type Size } from '../../../lib/map/screenGeometry';
+import { formatPolyline, getDistancePt } from '../../../lib/map/screenGeometry';
 import type { LegResult } from '../../../lib/records/leg';
 import { useFlightEvaluation } from '../../../lib/store/useFlightEvaluation';
 import { useColors } from '../../../lib/theme/ColorsContext';
@@ -137,7 +138,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   diagram: { flex: 1 },
   legend: { justifyContent: 'space-between', gap: SPACING.xs },
-  wrappedLegend: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  wrappedLegend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-start',
+    columnGap: SPACING.xl,
+    rowGap: SPACING.sm,
+  },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   empty: {
     minHeight: HEIGHTS_PT.regular,
