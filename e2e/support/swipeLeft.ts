@@ -1,23 +1,14 @@
+import { dragByTouch } from './dragByTouch';
+
 const SWIPE_DISTANCE = 140;
-const STEP_COUNT = 10;
+/** Until the fling that follows a swipe has ended, Chromium turns no tap into a click. */
+const FLING_DURATION_MS = 1500;
 
 /** Swipes left from the centre of locator with one finger. */
 export async function swipeLeft(page, locator) {
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const getTouchPoints = step => [
-    { x: x + width / 2 - (SWIPE_DISTANCE * step) / STEP_COUNT, y: y + height / 2 },
-  ];
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: getTouchPoints(0),
-  });
-  for (let step = 1; step <= STEP_COUNT; step++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: getTouchPoints(step),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const start = { x: x + width / 2, y: y + height / 2 };
+  await dragByTouch(page, start, { ...start, x: start.x - SWIPE_DISTANCE });
+  await page.waitForTimeout(FLING_DURATION_MS);
 }

@@ -1,4 +1,5 @@
 import { buildFlight, buildHelicopter, buildLoads } from '../../../dev/samples/buildRecords';
+import { MANUAL_LOADING } from '../../../dev/testing/evaluateCase';
 import { checkFlight } from '../flight/flightStatus';
 import { summarizeFlight } from './summarizeFlight';
 
@@ -7,17 +8,8 @@ const helicopter = buildHelicopter();
 const flight = checkFlight(
   helicopter,
   buildFlight({
-    stations: buildLoads({
-      pilot: 87.5,
-      frontLeft: 87.5,
-      rearRight: 75,
-      rearLeft: 75,
-      rearFloor: 50,
-      rightHold: 50,
-      leftHold: 50,
-      rearHold: 50,
-    }),
-    fuelTakeoffKg: 427,
+    stations: buildLoads(MANUAL_LOADING.loadsKg),
+    fuelTakeoffKg: MANUAL_LOADING.fuelTakeoffKg,
     pressureAltitudeFt: 10000,
     oatC: 20,
   }),

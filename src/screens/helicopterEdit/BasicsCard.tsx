@@ -1,4 +1,5 @@
 import { Card } from '../../components/Card';
+import { UNITS_OPTIONS } from '../../components/fields/unitsOptions';
 import { useFieldSequence } from '../../components/fields/useFieldSequence';
 import { AIR_INTAKE_LABELS } from '../../lib/aircraft/aircraftType';
 import {
@@ -14,15 +15,7 @@ export function BasicsCard({ control, units }: HelicopterSectionProps) {
   const { getFieldProps } = useFieldSequence(['registration', 'weight', 'arm']);
   return (
     <Card>
-      <FormChoiceField
-        control={control}
-        name="units"
-        label="Units"
-        options={[
-          { value: 'metric', label: 'kg · m · L' },
-          { value: 'imperial', label: 'lb · in · US gal' },
-        ]}
-      />
+      <FormChoiceField control={control} name="units" label="Units" options={UNITS_OPTIONS} />
       <FormTextField
         control={control}
         name="registration"

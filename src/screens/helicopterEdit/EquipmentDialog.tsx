@@ -1,14 +1,10 @@
 import { View } from 'react-native';
 import { useFieldSequence } from '../../components/fields/useFieldSequence';
 import { equipmentItemSchema, type EquipmentItem } from '../../lib/records/helicopter';
-import {
-  getArmFormat,
-  getEquipmentWeightFormat,
-  getLateralArmFormat,
-} from '../../lib/units/numberFormats';
-import { describeSideMismatch } from './describeItems';
+import { getEquipmentWeightFormat } from '../../lib/units/numberFormats';
 import { FormNumberField, FormSwitchRow, FormTextField } from './form/formFields';
 import { useRecordForm } from './form/useRecordForm';
+import { getArmFieldProps } from './getArmFieldProps';
 import type { EquipmentValues } from './helicopterForm';
 import { ItemDialog, type ItemEditorProps } from './ItemDialog';
 
@@ -24,6 +20,7 @@ export function EquipmentDialog({
     onSubmit,
   );
   const [name, isInEmptyWeight] = watch(['name', 'isInEmptyWeight']);
+  const armFieldProps = getArmFieldProps(name, units);
   const { getFieldProps } = useFieldSequence(['name', 'weight', 'arm', 'lateralArm']);
 
   return (
@@ -38,18 +35,12 @@ export function EquipmentDialog({
       />
       <FormNumberField
         control={control}
-        name="armLongM"
-        label="Longitudinal arm"
-        format={getArmFormat(units)}
+        {...armFieldProps.longitudinal}
         {...getFieldProps('arm')}
       />
       <FormNumberField
         control={control}
-        name="armLatM"
-        label="Lateral arm"
-        hint="From the aircraft’s records; 0 on the centreline."
-        format={getLateralArmFormat(units)}
-        describeCaution={armLatM => describeSideMismatch(name, armLatM)}
+        {...armFieldProps.lateral}
         {...getFieldProps('lateralArm')}
       />
       <View>

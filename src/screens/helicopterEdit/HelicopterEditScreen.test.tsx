@@ -1,42 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildHelicopter } from '../../../dev/samples/buildRecords';
 import {
-  buildEquipmentItem,
-  buildFlight,
-  buildHelicopter,
-} from '../../../dev/samples/buildRecords';
-import { relaunchStore } from '../../../dev/testing/launchStore';
-import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
+  enterTexts,
+  openFilledForm,
+  openNewForm,
+  saveAndReadHelicopter,
+} from '../../../dev/testing/helicopterForm';
 import { enterText, getInput, pressButton, pressElement } from '../../../dev/testing/userActions';
-import { checkFlight } from '../../lib/flight/flightStatus';
-
-async function openNewForm(settings = {}) {
-  const services = await renderApp({ settings });
-  await pressButton('Create helicopter');
-  return services;
-}
-
-async function openFilledForm(overrides = {}) {
-  const helicopter = buildHelicopter(overrides);
-  const services = await renderApp({
-    helicopters: [helicopter],
-    flights: [checkFlight(helicopter, buildFlight())],
-  });
-  await pressButton(/^Helicopters,/);
-  await pressButton('Edit LN-OZZ');
-  return services;
-}
-
-async function enterTexts(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await enterText(label, text);
-  }
-}
-
-async function saveAndRead({ storage }) {
-  await pressButton('Save');
-  return (await relaunchStore(storage)).getState().helicopters[0];
-}
 
 const REQUIRED_TEXTS = {
   Registration: ' LN-OZZ ',
@@ -44,15 +14,13 @@ const REQUIRED_TEXTS = {
   'Empty longitudinal arm': '3,475',
 };
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('a new helicopter', () => {
   test('is saved from the four required inputs, as people type them', async () => {
     const services = await openNewForm();
     await enterTexts(REQUIRED_TEXTS);
     await pressElement('radio', 'Sand filter');
 
-    expect(await saveAndRead(services)).toMatchObject({
+    expect(await saveAndReadHelicopter(services)).toMatchObject({
       registration: 'LN-OZZ',
       basicEmptyWeightKg: 1310,
       basicEmptyArmLongM: 3.475,
@@ -78,7 +46,7 @@ describe('a new helicopter', () => {
     const services = await openNewForm();
     await enterTexts(REQUIRED_TEXTS);
 
-    expect(await saveAndRead(services)).toBeUndefined();
+    expect(await saveAndReadHelicopter(services)).toBeUndefined();
     expect(screen.getByText('Choose the air intake')).toBeOnTheScreen();
   });
 
@@ -127,7 +95,7 @@ describe('validation', () => {
     await enterText('Hook arm', '3..4');
     await pressElement('radio', 'None');
 
-    expect(await saveAndRead(services)).toMatchObject({
+    expect(await saveAndReadHelicopter(services)).toMatchObject({
       cargoHook: 'none',
       cargoHookArmLongM: null,
     });
@@ -139,7 +107,7 @@ describe('a unit switch', () => {
     const services = await openFilledForm();
     await pressElement('radio', /^lb/);
 
-    expect(await saveAndRead(services)).toEqual(
+    expect(await saveAndReadHelicopter(services)).toEqual(
       buildHelicopter({ units: 'imperial', updatedAt: expect.any(String) }),
     );
   });
@@ -160,7 +128,7 @@ describe('a unit switch', () => {
 
     await pressElement('radio', /^lb/);
 
-    expect((await saveAndRead(services)).basicEmptyArmLongM).toBeCloseTo(3.556, 9);
+    expect((await saveAndReadHelicopter(services)).basicEmptyArmLongM).toBeCloseTo(3.556, 9);
   });
 });
 
@@ -178,7 +146,7 @@ describe('Save', () => {
     });
     await pressButton(/^Change side of Empty lateral arm/);
 
-    expect(await saveAndRead(services)).toMatchObject({
+    expect(await saveAndReadHelicopter(services)).toMatchObject({
       basicEmptyArmLatM: -0.008,
       hasIncreasedGrossWeight: true,
       frontSeatLayout: 'dual',
@@ -194,7 +162,7 @@ describe('Save', () => {
     const services = await openFilledForm({ weighingDate: '2026-03-12' });
     await pressButton('Clear Weighing date');
 
-    expect(await saveAndRead(services)).not.toHaveProperty('weighingDate');
+    expect(await saveAndReadHelicopter(services)).not.toHaveProperty('weighingDate');
   });
 
   test.each([
@@ -221,143 +189,5 @@ describe('Save', () => {
     await pressButton('Try again');
 
     expect(screen.getByRole('button', { name: /^LN-OZZ, active, Empty 1,291/ })).toBeOnTheScreen();
-  });
-});
-
-describe('equipment and stations', () => {
-  test('a preset asks for its lateral arm', async () => {
-    await openFilledForm();
-    await pressButton('Add equipment');
-    await pressButton(/^Left doors,/);
-
-    await pressButton('Done');
-
-    expect(getInput('Lateral arm')).toHaveProp('accessibilityHint', 'Enter a number');
-  });
-
-  test('a preset is stored with the figures of the flight manual', async () => {
-    const services = await openFilledForm();
-    await pressButton('Add equipment');
-    await pressButton(/^Left doors,/);
-    await enterText('Lateral arm', '-0.9');
-    await pressButton('Done');
-
-    expect((await saveAndRead(services)).equipment).toMatchObject([
-      { weightKg: 14.62, armLongM: 2.38, armLatM: -0.9, fitted: true, isInEmptyWeight: true },
-    ]);
-  });
-
-  test('an edited item keeps its id, which flights refer to', async () => {
-    const services = await openFilledForm({ equipment: [buildEquipmentItem()] });
-    await pressButton('Edit Skis');
-    await enterText('Weight', '27,125');
-    await pressButton('Done');
-
-    expect((await saveAndRead(services)).equipment).toEqual([
-      buildEquipmentItem({ weightKg: 27.125 }),
-    ]);
-  });
-
-  test('the switch of a row sets whether the item is fitted', async () => {
-    const services = await openFilledForm({ equipment: [buildEquipmentItem()] });
-    await pressElement('switch', 'Skis');
-
-    expect((await saveAndRead(services)).equipment).toEqual([
-      buildEquipmentItem({ fitted: false }),
-    ]);
-  });
-
-  test('an item can be deleted', async () => {
-    const services = await openFilledForm({ equipment: [buildEquipmentItem()] });
-    await pressButton('Edit Skis');
-    await pressButton('Delete equipment');
-
-    expect((await saveAndRead(services)).equipment).toEqual([]);
-  });
-
-  test.each([
-    ['', null],
-    ['90', 90],
-  ])('a station with the maximum load %j is stored with %j', async (text, maxWeightKg) => {
-    const services = await openFilledForm();
-    await pressButton('Add station');
-    await enterTexts({
-      Name: 'Basket',
-      'Longitudinal arm': '3.2',
-      'Lateral arm': '1.3',
-      'Maximum load': text,
-    });
-    await pressButton('Done');
-
-    expect((await saveAndRead(services)).customStations).toMatchObject([
-      { label: 'Basket', armLongM: 3.2, armLatM: 1.3, maxWeightKg },
-    ]);
-  });
-});
-
-describe('leaving', () => {
-  /** Returns a function that presses Android's back button: the newest listener comes first. */
-  function mockHardwareBack() {
-    const listeners = new Set();
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
-    return async () => {
-      act(() => {
-        [...listeners].reverse().some(listener => listener());
-      });
-      await advanceTime();
-    };
-  }
-
-  test('Back closes an unchanged form without asking', async () => {
-    await openFilledForm();
-
-    await pressButton('Back');
-
-    expect(screen.getByRole('heading', { name: 'Helicopters' })).toBeOnTheScreen();
-  });
-
-  test('Keep editing keeps the changes', async () => {
-    await openFilledForm();
-    await enterText('Basic empty weight', '1291');
-    await pressButton('Back');
-
-    await pressButton('Keep editing');
-
-    expect(getInput('Basic empty weight')).toHaveDisplayValue('1291');
-  });
-
-  test('Discard returns to the unchanged list', async () => {
-    await openFilledForm();
-    await enterText('Basic empty weight', '1291');
-    await pressButton('Back');
-
-    await pressButton('Discard');
-
-    expect(screen.getByRole('button', { name: /^LN-OZZ, active, Empty 1,200/ })).toBeOnTheScreen();
-  });
-
-  test('the hardware back button asks before it discards the form', async () => {
-    const pressHardwareBack = mockHardwareBack();
-    await openNewForm();
-    await enterText('Registration', 'LN');
-
-    await pressHardwareBack();
-
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
-  });
-
-  test('the hardware back button asks before it discards a station', async () => {
-    const pressHardwareBack = mockHardwareBack();
-    await openNewForm();
-    await pressButton('Add station');
-    await enterText('Name', 'Basket');
-
-    await pressHardwareBack();
-    await pressButton('Keep editing');
-
-    expect(getInput('Name')).toHaveDisplayValue('Basket');
   });
 });

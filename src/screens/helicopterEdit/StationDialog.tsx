@@ -1,9 +1,9 @@
 import { useFieldSequence } from '../../components/fields/useFieldSequence';
 import { customStationSchema, type CustomStation } from '../../lib/records/helicopter';
-import { getArmFormat, getLateralArmFormat, getWeightFormat } from '../../lib/units/numberFormats';
-import { describeSideMismatch } from './describeItems';
+import { getWeightFormat } from '../../lib/units/numberFormats';
 import { FormNumberField, FormTextField } from './form/formFields';
 import { useRecordForm } from './form/useRecordForm';
+import { getArmFieldProps } from './getArmFieldProps';
 import type { StationValues } from './helicopterForm';
 import { ItemDialog, type ItemEditorProps } from './ItemDialog';
 
@@ -18,7 +18,7 @@ export function StationDialog({
     initialValues,
     onSubmit,
   );
-  const label = watch('label');
+  const armFieldProps = getArmFieldProps(watch('label'), units);
   const { getFieldProps } = useFieldSequence(['name', 'arm', 'lateralArm', 'maxWeight']);
 
   return (
@@ -32,18 +32,12 @@ export function StationDialog({
       />
       <FormNumberField
         control={control}
-        name="armLongM"
-        label="Longitudinal arm"
-        format={getArmFormat(units)}
+        {...armFieldProps.longitudinal}
         {...getFieldProps('arm')}
       />
       <FormNumberField
         control={control}
-        name="armLatM"
-        label="Lateral arm"
-        hint="0 on the centreline."
-        format={getLateralArmFormat(units)}
-        describeCaution={armLatM => describeSideMismatch(label, armLatM)}
+        {...armFieldProps.lateral}
         {...getFieldProps('lateralArm')}
       />
       <FormNumberField

@@ -17,7 +17,7 @@ import {
   parseNumberInput,
   type NumberInput,
 } from '../../../lib/units/numberInput';
-import { useErrorFocus } from './useErrorFocus';
+import { useFieldFocus } from './useFieldFocus';
 import { useIsSettled } from './useIsSettled';
 
 /** control is a prop because a form's context does not reach the portal of a dialog. */
@@ -33,7 +33,7 @@ export function FormTextField<Values extends FieldValues, StoredRecord>({
   ...fieldProps
 }: FormFieldProps<Values, StoredRecord, TextFieldProps>) {
   const { field, fieldState } = useController({ control, name });
-  const { viewRef, setInput } = useErrorFocus(field.ref, inputRef);
+  const { viewRef, setInput } = useFieldFocus(field.ref, inputRef);
   return (
     <View ref={viewRef} collapsable={false}>
       <TextField
@@ -61,7 +61,7 @@ export function FormNumberField<Values extends FieldValues, StoredRecord>({
   ...fieldProps
 }: FormFieldProps<Values, StoredRecord, NumberFieldProps & CautionProps>) {
   const { field, fieldState } = useController({ control, name });
-  const { viewRef, setInput } = useErrorFocus(field.ref, inputRef);
+  const { viewRef, setInput } = useFieldFocus(field.ref, inputRef);
   const input: NumberInput = field.value;
   const caution = describeCaution && typeof input === 'number' ? describeCaution(input) : null;
   // The first digits of a usual figure are an unusual one, so a caution waits for a pause.
@@ -104,13 +104,16 @@ export function FormChoiceField<
   name: Name;
 }) {
   const { field, fieldState } = useController<Values, Name, StoredRecord>({ control, name });
-  const { viewRef } = useErrorFocus(field.ref);
+  const { viewRef, releaseFocus } = useFieldFocus(field.ref);
   return (
     <View ref={viewRef} collapsable={false}>
       <ChoiceField
         {...fieldProps}
         value={field.value}
-        onChange={field.onChange}
+        onChange={value => {
+          releaseFocus();
+          field.onChange(value);
+        }}
         error={fieldState.error?.message}
       />
     </View>

@@ -9,7 +9,7 @@ import { FocusedFieldContext, type ViewInstance } from '../../../components/layo
  * Lets a refused submit scroll to a field. Focusing its input is not enough: the field may have none,
  * or may have kept the focus while it was scrolled out of view.
  */
-export function useErrorFocus(
+export function useFieldFocus(
   fieldRef: RefCallBack,
   sequenceInputRef?: FieldSequenceProps['inputRef'],
 ) {
@@ -17,14 +17,19 @@ export function useErrorFocus(
   const viewRef = useRef<ViewInstance>(null);
   const inputRef = useRef<InputInstance>(null);
 
+  /** Closes the keyboard, and stops the form from scrolling back to the field that had it. */
+  function releaseFocus(): void {
+    setFocusedField(null);
+    Keyboard.dismiss();
+  }
+
   useImperativeHandle(fieldRef, () => ({
     focus() {
       setFocusedField(viewRef.current);
       if (inputRef.current) {
         inputRef.current.focus();
       } else {
-        setFocusedField(null);
-        Keyboard.dismiss();
+        releaseFocus();
       }
     },
   }));
@@ -34,5 +39,5 @@ export function useErrorFocus(
     sequenceInputRef?.(input);
   }
 
-  return { viewRef, setInput };
+  return { viewRef, setInput, releaseFocus };
 }
