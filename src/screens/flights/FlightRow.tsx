@@ -56,7 +56,7 @@ export function FlightRow({ entry, isDisabled, onPress, onShowActions }: FlightR
         style={styles.content}
       >
         <View style={lineStyle}>
-          <AppText preset="label" numberOfLines={isLargeText ? undefined : 2} style={styles.name}>
+          <AppText preset="label" style={styles.name}>
             {flight.name}
           </AppText>
           <AppText preset="value" style={styles.weight}>

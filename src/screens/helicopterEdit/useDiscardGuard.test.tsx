@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { openFilledForm, openNewForm } from '../../../dev/testing/helicopterForm';
 import { advanceTime } from '../../../dev/testing/renderApp';
 import { enterText, getInput, pressButton } from '../../../dev/testing/userActions';
@@ -70,3 +71,19 @@ test('the hardware back button asks before it discards a station', async () => {
 
   expect(getInput('Name')).toHaveDisplayValue('Basket');
 });
+
+// Android reports its back gesture as the hardware back button.
+if (Platform.OS === 'ios') {
+  test('the back swipe asks before it discards the form', async () => {
+    await openNewForm();
+    await enterText('Registration', 'LN');
+
+    fireEvent(getInput('Registration'), 'handlerStateChange', {
+      nativeEvent: { state: State.END, translationX: 300, velocityX: 500 },
+    });
+    await advanceTime();
+    await pressButton('Keep editing');
+
+    expect(getInput('Registration')).toHaveDisplayValue('LN');
+  });
+}
