@@ -8,7 +8,7 @@ import { openTile } from './userActions';
 const MAP_LAYOUT = { x: 0, y: 0, width: 400, height: 400 };
 
 /** 0°N 0°E is at (200, 200), and 100 pt along the equator are one degree, which is 60 NM. */
-export const EQUATOR_VIEWPORT = { latitudeDeg: 0, longitudeDeg: 0, zoom: Math.log2(36000 / 256) };
+const EQUATOR_VIEWPORT = { latitudeDeg: 0, longitudeDeg: 0, zoom: Math.log2(36000 / 256) };
 
 /** Opens the E6B from Home and gives its map a size, since Jest runs no layout. */
 export async function openE6b() {

@@ -15,7 +15,7 @@ export function advanceTime(durationMs = 1000) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function renderAppWithServices(services) {
+async function renderAppWithServices(services) {
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <App services={services} />

@@ -1,8 +1,9 @@
 import { compact } from 'es-toolkit';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../lib/theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { RowLabel } from './RowLabel';
 import { Touchable } from './Touchable';
 
 interface LinkRowProps {
@@ -22,14 +23,7 @@ export function LinkRow({ label, onPress, icon, caption, valueText }: LinkRowPro
       style={styles.row}
     >
       {icon && <Icon name={icon} color="primary" />}
-      <View style={styles.labels}>
-        <AppText preset="label">{label}</AppText>
-        {caption !== undefined && (
-          <AppText preset="caption" color="textSecondary">
-            {caption}
-          </AppText>
-        )}
-      </View>
+      <RowLabel label={label} caption={caption} />
       {valueText !== undefined && <AppText color="textSecondary">{valueText}</AppText>}
       <Icon name="chevron-right" color="textSecondary" />
     </Touchable>
@@ -44,5 +38,4 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: SPACING.sm,
   },
-  labels: { flex: 1 },
 });

@@ -1,9 +1,8 @@
 import { Circle } from 'react-native-svg';
 import type { EnvelopeMarker } from '../../lib/charts/envelopeGeometry';
+import { MARKER_RADII } from '../../lib/charts/envelopeGeometry';
 import type { ColorToken } from '../../lib/theme/colors';
 import { useColors } from '../../lib/theme/ColorsContext';
-
-const MARKER_RADII = { takeoff: 5, landing: 4.5, zeroFuel: 2 };
 
 /** Zero fuel outside the envelope is a caution, because no flight is planned to reach it. */
 export function getMarkerColor({ isInside, fuelState }: EnvelopeMarker): ColorToken {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { SPACING } from '../../lib/theme/metrics';
-import { AppText } from '../AppText';
+import { RowLabel } from '../RowLabel';
 import { Touchable } from '../Touchable';
 
 interface SwitchRowProps {
@@ -22,14 +22,7 @@ export function SwitchRow({ label, caption, value, onChange }: SwitchRowProps) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.labels}>
-        <AppText preset="label">{label}</AppText>
-        {caption !== undefined && (
-          <AppText preset="caption" color="textSecondary">
-            {caption}
-          </AppText>
-        )}
-      </View>
+      <RowLabel label={label} caption={caption} />
       <View aria-hidden style={styles.indicator}>
         <Switch value={value} />
       </View>
@@ -45,6 +38,5 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: SPACING.sm,
   },
-  labels: { flex: 1 },
   indicator: { pointerEvents: 'none' },
 });

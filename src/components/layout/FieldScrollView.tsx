@@ -63,6 +63,8 @@ export function FieldScrollView({
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onContentSizeChange={revealFocusedField}
+      // Once the user scrolls away, a change of size must not pull the field back into view.
+      onScrollBeginDrag={() => setFocusedField(null)}
       onScroll={event => {
         viewportRef.current.offsetY = event.nativeEvent.contentOffset.y;
       }}

@@ -1,8 +1,9 @@
 import type { Helicopter } from '../records/helicopter';
+import { getHookLimitKg } from './configurationLimits';
 import weightBalanceData from './data/weightBalance.json';
 import { getWeightLimitKg } from './weightLimit';
 
-const { pilot, frontSeats, rearSeats, cargo, fuel, cargoHooks } = weightBalanceData.stations;
+const { pilot, frontSeats, rearSeats, cargo, fuel } = weightBalanceData.stations;
 
 export type StationKind = 'pilot' | 'seat' | 'hold' | 'floor' | 'custom';
 
@@ -40,6 +41,10 @@ export function getStationKind(stationId: string): StationKind {
   return cargo.some(station => station.stationId === stationId) ? 'floor' : 'custom';
 }
 
+export function isSeat({ kind }: Station): boolean {
+  return kind === 'pilot' || kind === 'seat';
+}
+
 function createStation(position: typeof pilot, maxWeightKg: number | null): Station {
   const { stationId, label, armLongM, armLatM } = position;
   return { stationId, label, kind: getStationKind(stationId), armLongM, armLatM, maxWeightKg };
@@ -74,6 +79,6 @@ export function getCargoHook({
   }
   return {
     armLongM: cargoHookArmLongM,
-    maxWeightKg: getWeightLimitKg(cargoHooks[cargoHook].maxWeight, units),
+    maxWeightKg: getHookLimitKg(cargoHook, units),
   };
 }

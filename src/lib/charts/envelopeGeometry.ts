@@ -24,6 +24,7 @@ import {
   type LabelRequest,
 } from './positionLabels';
 
+export const MARKER_RADII = { takeoff: 5, landing: 4.5, zeroFuel: 2 };
 export const POINT_LABEL_FONT_SIZE = 12;
 const MARGIN = { left: 38, top: 6, right: 4, bottom: 20 };
 const MIN_TICK_SPACING = { x: 44, y: 22 };

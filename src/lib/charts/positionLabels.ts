@@ -1,5 +1,6 @@
 import { least, pairs } from 'd3-array';
 import { clamp } from 'es-toolkit';
+import { estimateTextWidthPt } from './estimateTextWidth';
 import {
   createBox,
   doBoxesOverlap,
@@ -10,8 +11,6 @@ import {
   type Size,
 } from './geometry';
 
-/** The mean advance of IBM Plex Sans relative to its size, rounded up. SVG text cannot be measured. */
-const CHARACTER_WIDTH_RATIO = 0.56;
 const MARKER_SIZE: Size = { width: 14, height: 14 };
 /** Distances from the anchor, and directions, each in order of preference. */
 const GAPS = [10, 20, 34, 52];
@@ -49,7 +48,7 @@ export interface LabelConstraints {
 }
 
 export function estimateTextSize(text: string, fontSize: number): Size {
-  return { width: text.length * fontSize * CHARACTER_WIDTH_RATIO, height: fontSize + 2 };
+  return { width: estimateTextWidthPt(text, fontSize), height: fontSize + 2 };
 }
 
 function listCandidates(label: LabelRequest, fontSize: number) {

@@ -15,6 +15,7 @@ import type { HoverLimit, HoverResult } from './evaluateHover';
 import type { PerfResult } from './evaluatePerformance';
 import { MARGIN_THRESHOLDS, type LimitStatus } from './limitStatus';
 
+export const DENSITY_ALTITUDE_DISPLAY_STEP_FT = 10;
 const CLIMB_DISPLAY_STEP_FPM = 10;
 
 export type ResultName = keyof PerfResult;
@@ -27,6 +28,8 @@ export const RESULT_LABELS: Record<ResultName, string> = {
   rocFpm: 'Rate of climb',
   fuelKgPerH: 'Fuel consumption',
 };
+
+export const RESULT_NAMES = Object.keys(RESULT_LABELS) as ResultName[];
 
 /** A performance result, rounded and worded for display. */
 export interface ResultDescription {

@@ -3,7 +3,7 @@ import type { FlightEvaluation } from './evaluateFlight';
 import { isViolation, type Finding, type FindingKind } from './finding';
 import { describeFurtherNotices, type LimitSummary } from './limitSummary';
 
-const LEG_FINDING_KINDS: FindingKind[] = [
+export const LEG_FINDING_KINDS: FindingKind[] = [
   'unsolvedLeg',
   'legFuelAboveFuelOnBoard',
   'legFuelAboveBurn',

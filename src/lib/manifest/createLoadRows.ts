@@ -1,7 +1,7 @@
 import { FUEL_TANK, getCargoHook } from '../aircraft/stations';
 import { FUEL_STATE_LABELS, type FuelState } from '../charts/envelopeChartData';
 import type { FlightEvaluation } from '../flight/evaluateFlight';
-import type { FindingKind } from '../flight/finding';
+import { hasFinding } from '../flight/hasFinding';
 import type { Units } from '../records/fieldSchemas';
 import { DISPLAY_UNITS } from '../units/displayUnits';
 import { formatQuantity } from '../units/format';
@@ -22,10 +22,6 @@ interface LoadLine extends PointMass {
   maxWeightKg?: number;
   maxWeightRounding?: Rounding;
   isExceeded?: boolean;
-}
-
-function hasFinding({ findings }: FlightEvaluation, kind: FindingKind): boolean {
-  return findings.some(finding => finding.kind === kind);
 }
 
 function createStationLine(station: LoadedStation): LoadLine {
@@ -69,7 +65,7 @@ function createFuelLines(evaluation: FlightEvaluation): { fuel: LoadLine; burn: 
       maxWeightKg: getTankCapacityKg(helicopter),
       // As the flight manual does: 427 kg and 941 lb are a full tank.
       maxWeightRounding: 'up',
-      isExceeded: hasFinding(evaluation, 'tankCapacity'),
+      isExceeded: hasFinding(evaluation, ['tankCapacity']),
     },
     burn: createLine('Fuel burned', weightBalance.landingFuelKg - flight.fuelTakeoffKg),
   };
@@ -86,7 +82,7 @@ function createFlightLines(evaluation: FlightEvaluation): LoadLine[] {
           {
             ...hookItem,
             maxWeightKg: getCargoHook(evaluation.helicopter)?.maxWeightKg,
-            isExceeded: hasFinding(evaluation, 'hookLimit'),
+            isExceeded: hasFinding(evaluation, ['hookLimit']),
           },
           createTotalLine(attached, 'takeoff'),
           burn,

@@ -1,9 +1,14 @@
 import { compact } from 'es-toolkit';
 import { getActivePenalties } from '../aircraft/penalties';
-import { describeResults, RESULT_LABELS, type ResultName } from '../flight/describeResults';
+import {
+  DENSITY_ALTITUDE_DISPLAY_STEP_FT,
+  describeResults,
+  RESULT_LABELS,
+  RESULT_NAMES,
+} from '../flight/describeResults';
 import type { FlightEvaluation } from '../flight/evaluateFlight';
 import { getUnconfirmedStatus } from '../flight/limitStatus';
-import type { CruiseMode } from '../records/flight';
+import { CRUISE_MODE_LABELS } from '../performance/fuelConsumption';
 import { DISPLAY_UNITS } from '../units/displayUnits';
 import { formatNumber, formatSignedNumber, formatWeight, MINUS_SIGN } from '../units/format';
 import { roundToStep } from '../units/rounding';
@@ -16,14 +21,14 @@ import {
   MINUTES,
 } from './measurement';
 
-const DENSITY_ALTITUDE_STEP_FT = 10;
 const CELSIUS = createFixedUnit('°C');
-const RESULT_NAMES = Object.keys(RESULT_LABELS) as ResultName[];
-const CRUISE_MODE_LABELS: Record<CruiseMode, string> = { fast: 'Fast', recommended: 'Recommended' };
 
 function createConditionEntries({ flight, performance }: FlightEvaluation): Entry[] {
   const confirmationNote = flight.hasConfirmedConditions ? undefined : 'Not confirmed';
-  const densityAltitudeFt = roundToStep(performance.densityAltitudeFt, DENSITY_ALTITUDE_STEP_FT);
+  const densityAltitudeFt = roundToStep(
+    performance.densityAltitudeFt,
+    DENSITY_ALTITUDE_DISPLAY_STEP_FT,
+  );
   return [
     {
       label: 'Pressure altitude',

@@ -1,8 +1,8 @@
 import { partition } from 'es-toolkit';
+import { estimateTextWidthPt } from '../charts/estimateTextWidth';
 import type { Point, Size } from '../charts/geometry';
 import { TEXT_PRESETS } from '../theme/typography';
 import { CollisionIndex } from './CollisionIndex';
-import { estimateTextWidthPt } from './estimateTextWidth';
 import { SYMBOL_RADIUS_PT } from './placeSymbols';
 import { createSquare, isInsideView, type Rectangle } from './screenGeometry';
 import type { Place } from './selectPlaces';

@@ -1,10 +1,9 @@
-import type { Point, Size } from '../charts/geometry';
-import type { Box } from '../charts/geometry';
+import { estimateTextWidthPt } from '../charts/estimateTextWidth';
+import type { Box, Point, Size } from '../charts/geometry';
 import { positionLabels } from '../charts/positionLabels';
 import { LEG_END_LABELS, LEG_ENDS, type LegEnd, type LegPoints } from '../e6b/legPoints';
 import { TEXT_PRESETS } from '../theme/typography';
 import { buildArrowheadPath } from './buildArrowheadPath';
-import { estimateTextWidthPt } from './estimateTextWidth';
 import { projectToScreen, type MapView } from './projection';
 import { projectRoute, type ScreenRoute } from './projectRoute';
 import {
@@ -25,7 +24,7 @@ const ARROWHEAD_LENGTH_PT = 15;
 /** The arrowhead's tip lies under the marker's ring. */
 const ARROWHEAD_OFFSET_PT = MARKER_RADIUS_PT - 2;
 const NAME_PADDING_PT = 3;
-const MAX_NAME_LENGTH = 24;
+const MAX_LABEL_LENGTH = 24;
 /** Fits the longest text, so that the layout does not depend on the results. */
 export const HEADING_LABEL_SIZE: Size = { width: 132, height: 28 };
 const TRACK_LABEL_SIZE: Size = { width: 68, height: 16 };
@@ -80,7 +79,7 @@ function buildRouteArrowhead({ samples, to }: ScreenRoute): string {
 }
 
 function shortenName(name: string): string {
-  return name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH - 1)}…` : name;
+  return name.length > MAX_LABEL_LENGTH ? `${name.slice(0, MAX_LABEL_LENGTH - 1)}…` : name;
 }
 
 export function layOutRoute({

@@ -12,6 +12,11 @@ interface FuelQuery extends ChartQuery {
   cruiseMode: CruiseMode;
 }
 
+export const CRUISE_MODE_LABELS: Record<CruiseMode, string> = {
+  fast: 'Fast',
+  recommended: 'Recommended',
+};
+
 const TABLE_NAMES: Record<CruiseMode, TableName> = {
   fast: 'fuelFastCruise',
   recommended: 'fuelRecommendedCruise',

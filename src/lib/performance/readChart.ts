@@ -33,7 +33,7 @@ export function getChartConditions({ pressureAltitudeFt, oatC }: Conditions): Co
   return { pressureAltitudeFt: Math.max(0, pressureAltitudeFt), oatC };
 }
 
-export function getMaxChartOatC(pressureAltitudeFt: number): number {
+function getMaxChartOatC(pressureAltitudeFt: number): number {
   return getIsaTemperatureC(Math.max(0, pressureAltitudeFt)) + CHART_RANGE.maxIsaDeviationC;
 }
 

@@ -11,7 +11,7 @@ import type { AppStore } from './appStore';
 import { selectHelicopter } from './selectors';
 
 /** Reads every helicopter but only the active flight. Rejects when the key list cannot be read. */
-export async function readStoredState(storage: StorageService): Promise<Partial<AppState>> {
+async function readStoredState(storage: StorageService): Promise<Partial<AppState>> {
   const allKeys = await storage.getAllKeys();
   const [settingsRead, workingCopyRead, helicoptersRead] = await Promise.all([
     readSingletonRecord(storage, { allKeys, recordType: 'settings', schema: settingsSchema }),

@@ -1,4 +1,4 @@
-import { getStationKind, getStations, type Station } from '../aircraft/stations';
+import { getStationKind, getStations, isSeat, type Station } from '../aircraft/stations';
 import type { Flight, StationLoad } from '../records/flight';
 import type { Helicopter } from '../records/helicopter';
 import { isAbove } from '../units/rounding';
@@ -45,7 +45,7 @@ export function getLoadedStations(helicopter: Helicopter, flight: Flight): Loade
 }
 
 export function isOccupied(station: LoadedStation): boolean {
-  return (station.kind === 'pilot' || station.kind === 'seat') && station.weightKg > 0;
+  return isSeat(station) && station.weightKg > 0;
 }
 
 /** Returns the weight above the station's own limit, or 0. */

@@ -1,10 +1,6 @@
 import type { ButtonProps } from '../../components/Button';
-import { selectHasInvalidEntry } from '../../lib/store/selectors';
-import { useAppState, useAppStore } from '../../lib/store/useAppStore';
-import { useFlightEvaluation } from '../../lib/store/useFlightEvaluation';
+import { useConfirmConditionsAction } from '../../lib/store/useConfirmConditionsAction';
 import { useLegFuelAction } from '../../lib/store/useLegFuelAction';
-import { editActiveFlight } from '../../lib/store/workingCopyActions';
-import { formatConditions } from '../../lib/units/format';
 
 /** Each action resolves one notice of the verdict, and is null while that notice is absent. */
 export interface NoticeActions {
@@ -13,16 +9,5 @@ export interface NoticeActions {
 }
 
 export function useNoticeActions(): NoticeActions {
-  const store = useAppStore();
-  const { flight } = useFlightEvaluation();
-  const hasInvalidEntry = useAppState(selectHasInvalidEntry);
-  const legFuelAction = useLegFuelAction();
-  const confirmAction = {
-    label: `Confirm ${formatConditions(flight)}`,
-    onPress: () => editActiveFlight(store, { hasConfirmedConditions: true }),
-  };
-  return {
-    confirmAction: hasInvalidEntry || flight.hasConfirmedConditions ? null : confirmAction,
-    legFuelAction,
-  };
+  return { confirmAction: useConfirmConditionsAction(), legFuelAction: useLegFuelAction() };
 }

@@ -8,10 +8,9 @@ import { getFlightStatus } from '../../lib/flight/flightStatus';
 import { createManifest } from '../../lib/manifest/createManifest';
 import { getVerdict } from '../../lib/manifest/manifestText';
 import { selectHasInvalidEntry } from '../../lib/store/selectors';
-import { useAppState, useAppStore } from '../../lib/store/useAppStore';
+import { useAppState } from '../../lib/store/useAppStore';
+import { useConfirmConditionsAction } from '../../lib/store/useConfirmConditionsAction';
 import { useFlightEvaluation, useLimitSummary } from '../../lib/store/useFlightEvaluation';
-import { editActiveFlight } from '../../lib/store/workingCopyActions';
-import { formatConditions } from '../../lib/units/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { ManifestPreview } from './preview/ManifestPreview';
 import { SendBar } from './SendBar';
@@ -22,12 +21,12 @@ import { useSentManifests } from './useSentManifests';
 const INPUT_SCREEN_NAMES = ['Loading', 'Performance', 'E6B'] as const;
 
 export function ManifestScreen({ navigation }: ScreenProps<'Manifest'>) {
-  const store = useAppStore();
   const evaluation = useFlightEvaluation();
   const { helicopter, flight } = evaluation;
   const summary = useLimitSummary(evaluation);
   const hasInvalidEntry = useAppState(selectHasInvalidEntry);
   const manifest = useMemo(() => createManifest(evaluation, new Date()), [evaluation]);
+  const confirmAction = useConfirmConditionsAction();
   const history = useSentManifests(flight.id);
   const { sendActiveFlight, isSending, dialogs } = useSendManifest(history.reloadHistory);
 
@@ -50,10 +49,6 @@ export function ManifestScreen({ navigation }: ScreenProps<'Manifest'>) {
     );
   }
 
-  const confirmAction = {
-    label: `Confirm ${formatConditions(flight)}`,
-    onPress: () => editActiveFlight(store, { hasConfirmedConditions: true }),
-  };
   const hasHelicopterChanged =
     flight.status === 'sent' && flight.checkedHelicopterUpdatedAt !== helicopter.updatedAt;
   const headline = manifest.isChecked ? summary.headline : getVerdict(manifest);
@@ -77,7 +72,7 @@ export function ManifestScreen({ navigation }: ScreenProps<'Manifest'>) {
       </ManifestPreview>
       <SendBar
         sendAction={{ label: 'Send', isBusy: isSending, onPress: sendActiveFlight }}
-        priorAction={flight.hasConfirmedConditions ? undefined : confirmAction}
+        priorAction={confirmAction}
       >
         <FlightStatusChip status={getFlightStatus(helicopter, flight)} />
       </SendBar>

@@ -10,7 +10,7 @@ import { SPACING } from '../../lib/theme/metrics';
 interface SendBarProps {
   sendAction: ButtonProps;
   /** A step to take before sending. */
-  priorAction?: ButtonProps;
+  priorAction?: ButtonProps | null;
 }
 
 /** Pinned below the preview. children are shown above the recipient. */

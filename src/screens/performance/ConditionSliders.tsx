@@ -7,6 +7,7 @@ import { Figure } from '../../components/Figure';
 import { IconButton } from '../../components/IconButton';
 import { useLayoutClass } from '../../components/layout/useLayoutClass';
 import { Touchable } from '../../components/Touchable';
+import { DENSITY_ALTITUDE_DISPLAY_STEP_FT } from '../../lib/flight/describeResults';
 import {
   SLIDER_SCALES,
   snapCondition,
@@ -19,8 +20,6 @@ import { roundToStep } from '../../lib/units/rounding';
 import { CONDITION_FIELDS, formatCondition } from './conditionFields';
 import { useSetConditions } from './useSetConditions';
 import { useSetIsDragging } from './useSetIsDragging';
-
-const DENSITY_ALTITUDE_STEP_FT = 10;
 
 interface ConditionSlidersProps {
   onEditValue: (name: ConditionName) => void;
@@ -94,7 +93,10 @@ const ConditionSlider = memo(({ name, value, caption, onEditValue }: ConditionSl
 
 export function ConditionSliders({ onEditValue }: ConditionSlidersProps) {
   const { flight, performance } = useFlightEvaluation();
-  const densityAltitudeFt = roundToStep(performance.densityAltitudeFt, DENSITY_ALTITUDE_STEP_FT);
+  const densityAltitudeFt = roundToStep(
+    performance.densityAltitudeFt,
+    DENSITY_ALTITUDE_DISPLAY_STEP_FT,
+  );
   return (
     <View style={styles.sliders}>
       <ConditionSlider

@@ -10,6 +10,7 @@ import {
   HIGH_ELECTRICAL_LOAD,
   SAND_FILTER_OPERATING,
 } from '../../lib/aircraft/penalties';
+import { CRUISE_MODE_LABELS } from '../../lib/performance/fuelConsumption';
 import type { Units } from '../../lib/records/fieldSchemas';
 import type { CruiseMode } from '../../lib/records/flight';
 import { useAppStore } from '../../lib/store/useAppStore';
@@ -20,8 +21,8 @@ import { formatNumber, formatWeight } from '../../lib/units/format';
 import { TimeToHoverField } from './TimeToHoverField';
 
 const CRUISE_OPTIONS = [
-  { value: 'fast', label: 'Fast' },
-  { value: 'recommended', label: 'Recommended' },
+  { value: 'fast', label: CRUISE_MODE_LABELS.fast },
+  { value: 'recommended', label: CRUISE_MODE_LABELS.recommended },
 ] as const;
 
 /** By the name of the Flight field that switches each on. */

@@ -2,15 +2,14 @@ import { Button } from '../../components/Button';
 import { StatusBanner } from '../../components/status/StatusBanner';
 import { HOVER_LABELS } from '../../lib/flight/checkHover';
 import { isViolation } from '../../lib/flight/finding';
+import { useConfirmConditionsAction } from '../../lib/store/useConfirmConditionsAction';
 import { useFlightEvaluation } from '../../lib/store/useFlightEvaluation';
-import { formatConditions } from '../../lib/units/format';
 import { NegativeAltitudeNote } from './Footnote';
-import { useSetConditions } from './useSetConditions';
 
 /** What qualifies the results and is shown neither by a card nor by the pinned banner. */
 export function ResultNotices() {
   const { flight, findings, loadingFindings } = useFlightEvaluation();
-  const setConditions = useSetConditions();
+  const confirmAction = useConfirmConditionsAction();
   const otherFindings = findings.filter(
     finding => !loadingFindings.includes(finding) && !(finding.kind in HOVER_LABELS),
   );
@@ -25,12 +24,8 @@ export function ResultNotices() {
           isRounded
         />
       ))}
-      {!flight.hasConfirmedConditions && (
-        <Button
-          label={`Confirm ${formatConditions(flight)}`}
-          caption="or set the sliders to the most limiting site"
-          onPress={() => setConditions({})}
-        />
+      {confirmAction && (
+        <Button {...confirmAction} caption="or set the sliders to the most limiting site" />
       )}
       <NegativeAltitudeNote pressureAltitudeFt={flight.pressureAltitudeFt} />
     </>

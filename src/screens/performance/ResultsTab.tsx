@@ -1,12 +1,13 @@
 import { mapValues } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../components/status/useAnnouncement';
 import { getStatusLabel } from '../../components/status/statusAppearance';
+import { useAnnouncement } from '../../components/status/useAnnouncement';
 import { AIR_INTAKE_LABELS, FLIGHT_MANUAL } from '../../lib/aircraft/aircraftType';
 import {
   describeResults,
   RESULT_LABELS,
+  RESULT_NAMES,
   type ResultDescription,
   type ResultName,
 } from '../../lib/flight/describeResults';
@@ -22,8 +23,6 @@ import { ResultNotices } from './ResultNotices';
 import { SpeedsCard } from './SpeedsCard';
 import { ValueRow } from './ValueRow';
 import { WorkedCalculationDialog } from './WorkedCalculationDialog';
-
-const RESULT_NAMES = Object.keys(RESULT_LABELS) as ResultName[];
 
 const INVALID_ENTRY_DESCRIPTION: ResultDescription = {
   figure: null,

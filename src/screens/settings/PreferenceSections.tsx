@@ -2,6 +2,7 @@ import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { NumberField } from '../../components/fields/NumberField';
 import { SegmentedControl } from '../../components/fields/SegmentedControl';
+import { UNITS_OPTIONS } from '../../components/fields/unitsOptions';
 import { Section } from '../../components/Section';
 import type { Settings } from '../../lib/records/settings';
 import { runWithRetry } from '../../lib/store/runWithRetry';
@@ -9,11 +10,6 @@ import { updateSettings } from '../../lib/store/settingsActions';
 import { useAppState, useAppStore } from '../../lib/store/useAppStore';
 import { getFuelDensityFormat } from '../../lib/units/numberFormats';
 import type { SettingsEntries } from './useSettingsEntries';
-
-const UNITS_OPTIONS = [
-  { value: 'metric', label: 'kg · m · L' },
-  { value: 'imperial', label: 'lb · in · US gal' },
-] as const;
 
 const COLOR_SCHEME_OPTIONS = [
   { value: 'system', label: 'System' },

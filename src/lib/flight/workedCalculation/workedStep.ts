@@ -27,7 +27,7 @@ export interface WorkedStep {
 }
 
 /** Returns "−50 kg" or "+1.8 kg/h". */
-export function formatSignedQuantity(baseValue: number, unit: DisplayUnit): string {
+function formatSignedQuantity(baseValue: number, unit: DisplayUnit): string {
   return `${formatSignedNumber(baseValue / unit.factor, unit.decimalCount)} ${unit.symbol}`;
 }
 

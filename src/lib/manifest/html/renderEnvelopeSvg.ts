@@ -1,6 +1,7 @@
 import type { EnvelopeChartData } from '../../charts/envelopeChartData';
 import {
   createEnvelopeGeometry,
+  MARKER_RADII,
   POINT_LABEL_FONT_SIZE,
   type EnvelopeGeometry,
   type EnvelopeMarker,
@@ -14,7 +15,6 @@ import { html, type Markup } from './markup';
 /** The geometry is laid out for the screen's type size, and scaled down to that of the page. */
 const PRINT_SCALE = 0.75;
 const TICK_LABEL_OFFSET = { x: 4, y: 12 };
-const MARKER_RADII = { takeoff: 5, landing: 4.5, zeroFuel: 2 };
 
 const { text: ink, textSecondary, outline, surface, error } = LIGHT_COLORS;
 

@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { ChartLabel } from '../../../components/charts/ChartLabel';
+import { estimateTextWidthPt } from '../../../lib/charts/estimateTextWidth';
 import type { Point } from '../../../lib/charts/geometry';
 import { formatHeadingLabel } from '../../../lib/e6b/formatLegResults';
-import { estimateTextWidthPt } from '../../../lib/map/estimateTextWidth';
 import {
   HEADING_LABEL_SIZE,
   MARKER_RADIUS_PT,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { isSeat } from '../../../lib/aircraft/stations';
 import type { FlightEvaluation } from '../../../lib/flight/evaluateFlight';
 import { hasFinding } from '../../../lib/flight/hasFinding';
 import { useAppState } from '../../../lib/store/useAppStore';
@@ -10,7 +11,6 @@ import { useFlightEvaluation } from '../../../lib/store/useFlightEvaluation';
 import { SPACING } from '../../../lib/theme/metrics';
 import { getStationExcessKg, type LoadedStation } from '../../../lib/weightBalance/loadedStations';
 import { FUEL_FIELD_ID, getStationFieldId, HOOK_FIELD_ID } from '../fieldIds';
-import { isSeat } from '../isSeat';
 import type { SeatSwap } from '../useSeatSwap';
 import {
   FUEL_POSITION,

@@ -3,8 +3,9 @@ import { AppText } from '../../../components/AppText';
 import { Figure } from '../../../components/Figure';
 import { StatusText, type StatusTextProps } from '../../../components/status/StatusText';
 import type { FlightEvaluation } from '../../../lib/flight/evaluateFlight';
-import { getUnconfirmedStatus } from '../../../lib/flight/limitStatus';
 import { hasFinding } from '../../../lib/flight/hasFinding';
+import { LEG_FINDING_KINDS } from '../../../lib/flight/legNotices';
+import { getUnconfirmedStatus } from '../../../lib/flight/limitStatus';
 import { selectHasInvalidEntry } from '../../../lib/store/selectors';
 import { useAppState } from '../../../lib/store/useAppStore';
 import { useFlightEvaluation } from '../../../lib/store/useFlightEvaluation';
@@ -12,7 +13,7 @@ import { SPACING } from '../../../lib/theme/metrics';
 import { DISPLAY_UNITS } from '../../../lib/units/displayUnits';
 import { formatNumber, formatValue } from '../../../lib/units/format';
 
-/** The reserve is never green while the burn is missing or is less than the leg needs. */
+/** The reserve is never green while the burn is missing or the leg has a finding. */
 function describeReserve(evaluation: FlightEvaluation): StatusTextProps {
   const { flight, fuelPlan } = evaluation;
   if (flight.fuelBurnKg === 0) {
@@ -21,9 +22,9 @@ function describeReserve(evaluation: FlightEvaluation): StatusTextProps {
   if (fuelPlan.kind === 'outOfChart') {
     return { status: 'exceeded', text: 'Reserve is out of chart' };
   }
-  const isBurnTooLow = hasFinding(evaluation, ['legFuelAboveBurn', 'legFuelAboveFuelOnBoard']);
+  const isBurnInDoubt = hasFinding(evaluation, LEG_FINDING_KINDS);
   return {
-    status: isBurnTooLow ? getUnconfirmedStatus(fuelPlan.status) : fuelPlan.status,
+    status: isBurnInDoubt ? getUnconfirmedStatus(fuelPlan.status) : fuelPlan.status,
     text: `${formatNumber(fuelPlan.reserveMin, 0, 'down')} min reserve`,
   };
 }

@@ -5,6 +5,7 @@ import { NumberField } from '../../../components/fields/NumberField';
 import { TextField } from '../../../components/fields/TextField';
 import { useFieldSequence } from '../../../components/fields/useFieldSequence';
 import type { Station } from '../../../lib/aircraft/stations';
+import { isSeat } from '../../../lib/aircraft/stations';
 import type { Units } from '../../../lib/records/fieldSchemas';
 import type { StationLoad } from '../../../lib/records/flight';
 import { MAX_NAME_LENGTH } from '../../../lib/records/ranges';
@@ -12,7 +13,6 @@ import { formatArm, formatLateralArm } from '../../../lib/units/format';
 import { getArmFormat, getLateralArmFormat } from '../../../lib/units/numberFormats';
 import type { NumberInput } from '../../../lib/units/numberInput';
 import type { LoadedStation } from '../../../lib/weightBalance/loadedStations';
-import { isSeat } from '../isSeat';
 
 interface StationDialogProps {
   station: LoadedStation;

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
+import { isSeat } from '../../../lib/aircraft/stations';
 import type { Units } from '../../../lib/records/fieldSchemas';
 import type { Helicopter } from '../../../lib/records/helicopter';
 import { useAppStore } from '../../../lib/store/useAppStore';
@@ -16,7 +17,6 @@ import {
   type LoadedStation,
 } from '../../../lib/weightBalance/loadedStations';
 import { getStationFieldId } from '../fieldIds';
-import { isSeat } from '../isSeat';
 import { LoadField, type LoadFieldLinks } from '../LoadField';
 import { MaxLoadHint } from '../MaxLoadHint';
 import { RemovedLoadNotice } from '../RemovedLoadNotice';

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
+import { isSeat } from '../../../lib/aircraft/stations';
 import type { LoadedStation } from '../../../lib/weightBalance/loadedStations';
 import { getStationFieldId } from '../fieldIds';
-import { isSeat } from '../isSeat';
 
 interface FoldOptions {
   areFloorsUnfolded: boolean;
