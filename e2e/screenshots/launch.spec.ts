@@ -14,6 +14,14 @@ captureState('launch-records-unreadable', async page => {
   await getButton(page, /could not be read/).click();
 });
 
+captureState('launch-unexpected-error', async page => {
+  // Home formats numbers as it renders, and React logs the error that this causes.
+  await page.addInitScript('delete Number.prototype.toFixed');
+  page.removeAllListeners('console');
+  await openPreview(page, buildSampleFleet(1));
+  await getButton(page, 'Restart').waitFor();
+});
+
 captureState('disclaimer-first-launch', page => openPreview(page, null));
 
 captureState('disclaimer-after-update', page =>

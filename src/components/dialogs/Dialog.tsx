@@ -17,8 +17,7 @@ interface DialogProps {
   actions: ButtonProps[];
   /** Called by Android's back button and by a tap outside the dialog. */
   onDismiss: () => void;
-  /** When true, a tap outside does nothing, so that it cannot discard typed text. */
-  isForm?: boolean;
+  ignoresOutsideTap?: boolean;
 }
 
 /**
@@ -30,7 +29,7 @@ export function Dialog({
   message,
   actions,
   onDismiss,
-  isForm = false,
+  ignoresOutsideTap = false,
   children,
 }: PropsWithChildren<DialogProps>) {
   const colors = useColors();
@@ -56,7 +55,7 @@ export function Dialog({
     <Portal>
       <Modal
         visible
-        dismissable={!isForm}
+        dismissable={!ignoresOutsideTap}
         dismissableBackButton
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Dismiss dialog"

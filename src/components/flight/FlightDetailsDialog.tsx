@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { nameSchema } from '../../lib/records/fieldSchemas';
 import type { FlightDetails } from '../../lib/records/flight';
-import { Dialog } from '../dialogs/Dialog';
+import { FormDialog } from '../dialogs/FormDialog';
 import { DateField } from '../fields/DateField';
 import { TextField } from '../fields/TextField';
 
@@ -23,14 +23,10 @@ export function FlightDetailsDialog({ details, onSubmit, onCancel }: FlightDetai
   }
 
   return (
-    <Dialog
-      isForm
+    <FormDialog
       title="Name and date"
-      onDismiss={onCancel}
-      actions={[
-        { label: 'Cancel', onPress: onCancel },
-        { label: 'Save', variant: 'primary', onPress: submitDetails },
-      ]}
+      submitAction={{ label: 'Save', onPress: submitDetails }}
+      onCancel={onCancel}
     >
       <TextField
         label="Flight name"
@@ -39,6 +35,6 @@ export function FlightDetailsDialog({ details, onSubmit, onCancel }: FlightDetai
         error={nameResult.error?.issues[0]?.message}
       />
       <DateField label="Flight date" value={date} onChange={setDate} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren } from 'react';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/dialogs/Dialog';
+import { FormDialog } from '../../components/dialogs/FormDialog';
 import type { Units } from '../../lib/records/fieldSchemas';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
 import type { FormValues } from './form/useRecordForm';
@@ -32,14 +32,11 @@ export function ItemDialog({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
     <>
-      <Dialog
-        isForm
+      <FormDialog
         title={`${onRemove ? 'Edit' : 'Add'} ${noun}`}
+        submitAction={{ label: 'Done', onPress: onSubmit }}
+        onCancel={onCancel}
         onDismiss={isDirty ? () => setIsConfirmingDiscard(true) : onCancel}
-        actions={[
-          { label: 'Cancel', onPress: onCancel },
-          { label: 'Done', variant: 'primary', onPress: onSubmit },
-        ]}
       >
         {children}
         {onRemove && (
@@ -50,7 +47,7 @@ export function ItemDialog({
             onPress={onRemove}
           />
         )}
-      </Dialog>
+      </FormDialog>
       {isConfirmingDiscard && (
         <DiscardChangesDialog onDiscard={onCancel} onCancel={() => setIsConfirmingDiscard(false)} />
       )}

@@ -18,7 +18,7 @@ type AnswerHandler = (wasSent: boolean) => void;
 function WasSentDialog({ onAnswer }: { onAnswer: AnswerHandler }) {
   return (
     <Dialog
-      isForm
+      ignoresOutsideTap
       title="Was the manifest sent?"
       message="The phone does not tell Hoverline. If you sent it, a copy is kept with this flight."
       onDismiss={() => onAnswer(false)}

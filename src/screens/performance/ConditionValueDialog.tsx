@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Dialog } from '../../components/dialogs/Dialog';
+import { FormDialog } from '../../components/dialogs/FormDialog';
 import { NumberField } from '../../components/fields/NumberField';
 import { snapCondition, type ConditionName } from '../../lib/performance/snapConditions';
 import type { NumberInput } from '../../lib/units/numberInput';
@@ -28,19 +28,15 @@ export function ConditionValueDialog({ name, initialValue, onClose }: ConditionV
   }
 
   return (
-    <Dialog
-      isForm
+    <FormDialog
       title="At the most limiting site"
-      onDismiss={onClose}
-      actions={[
-        { label: 'Cancel', onPress: onClose },
-        {
-          label: 'Set',
-          variant: 'primary',
-          isDisabled: sliderValue === null,
-          onPress: submitValue,
-        },
-      ]}
+      submitAction={{
+        label: 'Set',
+
+        isDisabled: sliderValue === null,
+        onPress: submitValue,
+      }}
+      onCancel={onClose}
     >
       <NumberField
         autoFocus
@@ -50,6 +46,6 @@ export function ConditionValueDialog({ name, initialValue, onClose }: ConditionV
         onChange={setInput}
         hint={isRounded ? `Rounded up to ${formatCondition(name, sliderValue)}` : undefined}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

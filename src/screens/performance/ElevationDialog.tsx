@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Dialog } from '../../components/dialogs/Dialog';
+import { FormDialog } from '../../components/dialogs/FormDialog';
 import { NumberField } from '../../components/fields/NumberField';
 import { SegmentedControl } from '../../components/fields/SegmentedControl';
 import { useFieldSequence } from '../../components/fields/useFieldSequence';
@@ -76,19 +76,15 @@ export function ElevationDialog({ units, onClose }: { units: Units; onClose: () 
   }
 
   return (
-    <Dialog
-      isForm
+    <FormDialog
       title="Elevation + QNH"
-      onDismiss={onClose}
-      actions={[
-        { label: 'Cancel', onPress: onClose },
-        {
-          label: sliderAltitudeFt === null ? 'Set' : `Set ${formatAltitude(sliderAltitudeFt)}`,
-          variant: 'primary',
-          isDisabled: sliderAltitudeFt === null,
-          onPress: submitAltitude,
-        },
-      ]}
+      submitAction={{
+        label: sliderAltitudeFt === null ? 'Set' : `Set ${formatAltitude(sliderAltitudeFt)}`,
+
+        isDisabled: sliderAltitudeFt === null,
+        onPress: submitAltitude,
+      }}
+      onCancel={onClose}
     >
       <NumberField
         autoFocus
@@ -114,6 +110,6 @@ export function ElevationDialog({ units, onClose }: { units: Units; onClose: () 
         onChange={changeQnhUnit}
       />
       <AltitudePreview altitude={altitude} />
-    </Dialog>
+    </FormDialog>
   );
 }

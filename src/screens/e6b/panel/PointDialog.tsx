@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { AppText } from '../../../components/AppText';
-import { Dialog } from '../../../components/dialogs/Dialog';
+import { FormDialog } from '../../../components/dialogs/FormDialog';
 import { TextField } from '../../../components/fields/TextField';
 import { useFieldSequence } from '../../../components/fields/useFieldSequence';
 import { formatCoordinates } from '../../../lib/e6b/formatCoordinates';
@@ -47,14 +47,10 @@ export function PointDialog({ title, point, onSubmit, onCancel }: PointDialogPro
   }
 
   return (
-    <Dialog
-      isForm
+    <FormDialog
       title={title}
-      onDismiss={onCancel}
-      actions={[
-        { label: 'Cancel', onPress: onCancel },
-        { label: 'Set point', variant: 'primary', onPress: submitPoint },
-      ]}
+      submitAction={{ label: 'Set point', onPress: submitPoint }}
+      onCancel={onCancel}
     >
       <TextField
         label="Coordinates"
@@ -78,6 +74,6 @@ export function PointDialog({ title, point, onSubmit, onCancel }: PointDialogPro
         <AppText preset="captionStrong">{'Any of these forms\n'}</AppText>
         {EXAMPLES.join('\n')}
       </AppText>
-    </Dialog>
+    </FormDialog>
   );
 }

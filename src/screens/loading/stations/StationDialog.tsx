@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/dialogs/Dialog';
+import { FormDialog } from '../../../components/dialogs/FormDialog';
 import { NumberField } from '../../../components/fields/NumberField';
 import { TextField } from '../../../components/fields/TextField';
 import { useFieldSequence } from '../../../components/fields/useFieldSequence';
@@ -49,14 +49,10 @@ export function StationDialog({
   }
 
   return (
-    <Dialog
-      isForm
+    <FormDialog
       title={station.label}
-      onDismiss={onCancel}
-      actions={[
-        { label: 'Cancel', onPress: onCancel },
-        { label: 'Done', variant: 'primary', onPress: submitChanges },
-      ]}
+      submitAction={{ label: 'Done', onPress: submitChanges }}
+      onCancel={onCancel}
     >
       <TextField
         label={isSeat(station) ? 'Name' : 'Description'}
@@ -85,6 +81,6 @@ export function StationDialog({
         onChange={setArmLatM}
       />
       {!hasDefaultArms && <Button label="Reset arms" icon="restore" onPress={resetArms} />}
-    </Dialog>
+    </FormDialog>
   );
 }
