@@ -100,6 +100,10 @@ test.each(Object.values(FONT_FAMILY))('bundles an identical copy of %s', fontFam
   expect(copy.equals(readFileSync(`assets/fonts/${fontFamily}.ttf`))).toBe(true);
 });
 
+test('stores fonts uncompressed', () => {
+  expect(readFileSync('android/app/build.gradle', 'utf8')).toContain('noCompress.add("ttf")');
+});
+
 test('uses the display name of app.json', () => {
   expect(getElements('res/values/strings.xml', 'string')[0].textContent).toBe(displayName);
 });
