@@ -10,7 +10,7 @@ import { useShowMessage } from '../components/MessageProvider';
 import { describeCheckResult } from '../lib/flight/flightStatus';
 import { saveActiveFlight } from '../lib/store/flightActions';
 import { runWithRetry } from '../lib/store/runWithRetry';
-import { selectHasUnsavedEdits } from '../lib/store/selectors';
+import { selectHasInvalidEntry, selectHasUnsavedEdits } from '../lib/store/selectors';
 import { useAppState, useAppStore } from '../lib/store/useAppStore';
 import { discardEdits, editActiveFlight } from '../lib/store/workingCopyActions';
 
@@ -29,7 +29,7 @@ export const FlightHeader = memo(({ screenName, subtitle }: FlightHeaderProps) =
 
   async function saveFlight(): Promise<void> {
     Keyboard.dismiss();
-    if (screenName === 'Performance') {
+    if (screenName === 'Performance' && !selectHasInvalidEntry(store.getState())) {
       editActiveFlight(store, { hasConfirmedConditions: true });
     }
     const result = await saveActiveFlight(store);

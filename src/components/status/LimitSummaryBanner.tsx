@@ -25,7 +25,7 @@ export function LimitSummaryBanner({
 }: LimitSummaryBannerProps) {
   const [isListOpen, setIsListOpen] = useState(false);
   const { isLargeText } = useLayoutClass();
-  const secondLine = headline.status === 'within' ? notices[0] : undefined;
+  const secondLine = headline.status === 'exceeded' ? undefined : notices[0];
   const closeList = () => setIsListOpen(false);
 
   useAnnouncement(secondLine ? `${headline.message}. ${secondLine.message}` : headline.message);

@@ -146,6 +146,19 @@ describe('fuel reserve', () => {
   });
 
   test.each([
+    [{ fuelBurnKg: 0 }, 'No burn entered'],
+    [{ fuelBurnKg: 20, leg: buildLeg() }, 'Check the leg'],
+  ])('is not green when the burn is in doubt, case %#', (options, marginText) => {
+    expect(getResults(options).fuelKgPerH).toMatchObject({ status: 'unknown', marginText });
+  });
+
+  test('uses a typed rate before the leg has its points', () => {
+    const legDraft = { cruiseAltitudeFt: 0, fuelKgPerH: 220 };
+
+    expect(getResults({ fuelBurnKg: 205, legDraft }).fuelKgPerH.marginText).toBe('25 min reserve');
+  });
+
+  test.each([
     [90, 'within'],
     [89, 'caution'],
     [60, 'caution'],

@@ -10,6 +10,7 @@ import {
   formatWeight,
 } from '../units/format';
 import { isBelow, roundToStep } from '../units/rounding';
+import { describeReserve } from './describeReserve';
 import type { FlightEvaluation } from './evaluateFlight';
 import type { HoverLimit, HoverResult } from './evaluateHover';
 import type { PerfResult } from './evaluatePerformance';
@@ -145,11 +146,9 @@ function describeClimb({ helicopter, performance }: FlightEvaluation): ResultDes
   };
 }
 
-function describeFuelConsumption({
-  helicopter: { units },
-  performance,
-  fuelPlan,
-}: FlightEvaluation): ResultDescription {
+function describeFuelConsumption(evaluation: FlightEvaluation): ResultDescription {
+  const { performance, fuelPlan } = evaluation;
+  const { units } = evaluation.helicopter;
   const consumption = performance.results.fuelKgPerH;
   if (consumption.kind === 'outOfChart') {
     return describeMissingResult(consumption, units);
@@ -160,15 +159,12 @@ function describeFuelConsumption({
     unit: unit.symbol,
     isLowerBound: false,
   };
-  if (fuelPlan.kind === 'outOfChart') {
-    return { ...describeMissingResult(fuelPlan, units), figure, marginText: 'Cruise out of chart' };
-  }
-  return {
-    figure,
-    note: `Planning ${formatQuantity(fuelPlan.planningRateKgPerH, unit, 'up')}`,
-    status: fuelPlan.status,
-    marginText: `${formatNumber(fuelPlan.reserveMin, 0, 'down')} min reserve`,
-  };
+  const { status, text: marginText } = describeReserve(evaluation);
+  const note =
+    fuelPlan.kind === 'outOfChart'
+      ? describeOutOfChart(fuelPlan.reason, units)
+      : `Planning ${formatQuantity(fuelPlan.planningRateKgPerH, unit, 'up')}`;
+  return { figure, note, status, marginText };
 }
 
 export function describeResults(

@@ -1,4 +1,4 @@
-import { getFuelConsumption, traceFuelConsumption } from '../performance/fuelConsumption';
+import { traceFuelConsumption } from '../performance/fuelConsumption';
 import type { OutOfChart } from '../performance/outOfChart';
 import type { ChartValue, TracedValue } from '../performance/readChart';
 import type { Flight } from '../records/flight';
@@ -6,9 +6,10 @@ import type { Helicopter } from '../records/helicopter';
 import { MINUTES_PER_HOUR } from '../units/displayUnits';
 import { getLandingFuelKg } from '../weightBalance/loadProfile';
 import { getFuelCorrections, sumCorrections, type Correction } from './corrections';
+import { getLegDraft } from './legDraft';
 import { getMarginStatus, MARGIN_THRESHOLDS, type LimitStatus } from './limitStatus';
 
-/** value is the cruise consumption in kg/h at the flight's pressure altitude and OAT. */
+/** value is the cruise consumption in kg/h, with the corrections applied. */
 export interface FuelConsumption extends ChartValue {
   chartRate: TracedValue;
   corrections: Correction[];
@@ -30,8 +31,9 @@ export type FuelPlanResult = FuelPlan | OutOfChart;
 export function evaluateFuelConsumption(
   helicopter: Helicopter,
   flight: Flight,
+  pressureAltitudeFt: number,
 ): FuelConsumptionResult {
-  const { pressureAltitudeFt, oatC, cruiseMode } = flight;
+  const { oatC, cruiseMode } = flight;
   const chartRate = traceFuelConsumption({
     airIntake: helicopter.airIntake,
     pressureAltitudeFt,
@@ -67,20 +69,12 @@ function createFuelPlan(flight: Flight, planningRateKgPerH: number): FuelPlan {
  * site would understate the fuel for a low leg.
  */
 export function evaluateFuelPlan(helicopter: Helicopter, flight: Flight): FuelPlanResult {
-  const { leg, oatC, cruiseMode } = flight;
-  if (leg?.fuelKgPerH !== undefined) {
-    return createFuelPlan(flight, leg.fuelKgPerH);
+  const { fuelKgPerH, cruiseAltitudeFt } = getLegDraft(flight);
+  if (fuelKgPerH !== undefined) {
+    return createFuelPlan(flight, fuelKgPerH);
   }
-  const pressureAltitudeFt = leg?.cruiseAltitudeFt ?? 0;
-  const chartRate = getFuelConsumption({
-    airIntake: helicopter.airIntake,
-    pressureAltitudeFt,
-    oatC,
-    cruiseMode,
-  });
-  if (chartRate.kind === 'outOfChart') {
-    return chartRate;
-  }
-  const corrections = getFuelCorrections(helicopter, flight, chartRate.value);
-  return createFuelPlan(flight, chartRate.value + sumCorrections(corrections));
+  const consumption = evaluateFuelConsumption(helicopter, flight, cruiseAltitudeFt);
+  return consumption.kind === 'outOfChart'
+    ? consumption
+    : createFuelPlan(flight, consumption.value);
 }

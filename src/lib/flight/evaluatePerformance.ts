@@ -46,7 +46,7 @@ export function evaluatePerformance(
 ): Performance {
   const { takeoffWeightKg } = weightBalance;
   const hover = evaluateHover(helicopter, flight, weightBalance);
-  const fuelConsumption = evaluateFuelConsumption(helicopter, flight);
+  const fuelConsumption = evaluateFuelConsumption(helicopter, flight, flight.pressureAltitudeFt);
   const fuelToHoverKg = getFuelToHoverKg(flight, fuelConsumption);
   const hoverPointWeightKg = takeoffWeightKg - fuelToHoverKg;
   const requiredChartWeightKg =

@@ -25,6 +25,13 @@ export type FindingKind =
   | 'legFuelAboveBurn'
   | 'legFuelAboveFuelOnBoard';
 
+export const LEG_FINDING_KINDS: FindingKind[] = [
+  'unsolvedLeg',
+  'legFuelAboveFuelOnBoard',
+  'legFuelAboveBurn',
+  'legAboveVne',
+];
+
 /** A violation blocks the check; a caution does not. */
 export interface Finding {
   kind: FindingKind;

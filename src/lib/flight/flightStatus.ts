@@ -1,5 +1,6 @@
 import type { Flight, FlightStatus } from '../records/flight';
 import type { Helicopter } from '../records/helicopter';
+import { getLoadsWithCurrentArms } from '../weightBalance/loadedStations';
 import { evaluateFlight } from './evaluateFlight';
 import { getLegVariationDeg } from './evaluateLeg';
 import { getLimitNotices, isBlockingCheck } from './limitNotices';
@@ -11,12 +12,13 @@ export function getFlightStatus(helicopter: Helicopter | undefined, flight: Flig
   return isCheckOutdated ? 'draft' : flight.status;
 }
 
-/** Returns flight with the status that the check gives it, and with its leg's results filled in. */
+/** Returns flight with the status that the check gives it, and with its derived fields filled in. */
 export function checkFlight(helicopter: Helicopter, flight: Flight): Flight {
   const { passesCheck, leg: legEvaluation } = evaluateFlight(helicopter, flight);
   const { leg, date } = flight;
   return {
     ...flight,
+    stations: getLoadsWithCurrentArms(helicopter, flight),
     leg: leg && {
       ...leg,
       variationDeg: getLegVariationDeg(leg, date) ?? leg.variationDeg,

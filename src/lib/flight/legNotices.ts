@@ -1,14 +1,7 @@
 import { describeFuelMargin } from './describeLowMargins';
 import type { FlightEvaluation } from './evaluateFlight';
-import { isViolation, type Finding, type FindingKind } from './finding';
+import { isViolation, LEG_FINDING_KINDS, type Finding, type FindingKind } from './finding';
 import { describeFurtherNotices, type LimitSummary } from './limitSummary';
-
-export const LEG_FINDING_KINDS: FindingKind[] = [
-  'unsolvedLeg',
-  'legFuelAboveFuelOnBoard',
-  'legFuelAboveBurn',
-  'legAboveVne',
-];
 
 function getLegFindings({ findings }: FlightEvaluation): Finding[] {
   return findings.filter(({ kind }) => LEG_FINDING_KINDS.includes(kind));

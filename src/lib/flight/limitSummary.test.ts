@@ -69,10 +69,10 @@ describe('with a hook load', () => {
     expect(summarizeCase(liftingCase).headline.detail).toBe('73 kg under max');
   });
 
-  test('there is no spare weight until the conditions are confirmed', () => {
-    expect(
-      summarizeCase({ ...liftingCase, hasConfirmedConditions: false }).headline.detail,
-    ).toBeUndefined();
+  test('the headline is not green until the conditions are confirmed', () => {
+    expect(summarizeCase({ ...liftingCase, hasConfirmedConditions: false }).headline.status).toBe(
+      'unknown',
+    );
   });
 
   test('the headline is red out of chart', () => {

@@ -38,24 +38,14 @@ export function summarizeInvalidEntries(invalidEntries: InvalidEntries): LimitSu
   };
 }
 
-/** With a hook load the OGE limit is a maximum too, so the amount needs confirmed conditions. */
-function describeSpareWeight({
-  helicopter,
-  flight,
-  weightBalance,
-  performance,
-}: FlightEvaluation): string | undefined {
+/** With a hook load the OGE limit is a maximum too. */
+function describeSpareWeight({ helicopter, weightBalance, performance }: FlightEvaluation): string {
   const { envelope, takeoff } = weightBalance.internal;
-  const internalMarginKg = envelope.maxWeightKg - takeoff.weightKg;
-  const describeMargin = (marginKg: number) =>
-    `${formatWeight(marginKg, helicopter.units, 'down')} under max`;
-  if (!weightBalance.attached) {
-    return describeMargin(internalMarginKg);
-  }
   const ogeLimit = performance.results.ogeMaxKg;
-  return flight.hasConfirmedConditions && ogeLimit.kind !== 'outOfChart'
-    ? describeMargin(Math.min(internalMarginKg, ogeLimit.marginKg))
-    : undefined;
+  const ogeMarginKg =
+    weightBalance.attached && ogeLimit.kind !== 'outOfChart' ? ogeLimit.marginKg : Infinity;
+  const marginKg = Math.min(envelope.maxWeightKg - takeoff.weightKg, ogeMarginKg);
+  return `${formatWeight(marginKg, helicopter.units, 'down')} under max`;
 }
 
 export function summarizeLimits(evaluation: FlightEvaluation): LimitSummary {
@@ -74,6 +64,12 @@ export function summarizeLimits(evaluation: FlightEvaluation): LimitSummary {
         message: violation.message,
         detail: describeFurtherNotices(notices),
       },
+      notices,
+    };
+  }
+  if (evaluation.flight.hookLoadKg > 0 && !evaluation.flight.hasConfirmedConditions) {
+    return {
+      headline: { status: 'unknown', message: 'CG in limits; hook load not yet checked' },
       notices,
     };
   }

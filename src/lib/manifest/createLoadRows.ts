@@ -2,6 +2,7 @@ import { FUEL_TANK, getCargoHook } from '../aircraft/stations';
 import { FUEL_STATE_LABELS, type FuelState } from '../charts/envelopeChartData';
 import type { FlightEvaluation } from '../flight/evaluateFlight';
 import { hasFinding } from '../flight/hasFinding';
+import { getLoadCases, type LoadCase } from '../flight/loadCases';
 import type { Units } from '../records/fieldSchemas';
 import { DISPLAY_UNITS } from '../units/displayUnits';
 import { formatQuantity } from '../units/format';
@@ -9,7 +10,6 @@ import { isAbove, type Rounding } from '../units/rounding';
 import { getTankCapacityKg } from '../weightBalance/fuelTank';
 import { getStationExcessKg, type LoadedStation } from '../weightBalance/loadedStations';
 import { sumMoments, type PointMass } from '../weightBalance/moments';
-import { getLoadCases, type LoadCase } from './loadCases';
 import type { LoadRow } from './manifest';
 import { createLateralMeasurement, createMeasurement } from './measurement';
 

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { getActivePenalties } from '../aircraft/penalties';
+import { describeBurnProblem } from '../flight/describeReserve';
 import {
   DENSITY_ALTITUDE_DISPLAY_STEP_FT,
   describeResults,
@@ -7,6 +8,7 @@ import {
   RESULT_NAMES,
 } from '../flight/describeResults';
 import type { FlightEvaluation } from '../flight/evaluateFlight';
+import { getLegDraft } from '../flight/legDraft';
 import { getUnconfirmedStatus } from '../flight/limitStatus';
 import { CRUISE_MODE_LABELS } from '../performance/fuelConsumption';
 import { DISPLAY_UNITS } from '../units/displayUnits';
@@ -87,7 +89,8 @@ function createResultRows(evaluation: FlightEvaluation): ResultRow[] {
   });
 }
 
-function createFuelEntries({ helicopter, flight, fuelPlan }: FlightEvaluation): Entry[] {
+function createFuelEntries(evaluation: FlightEvaluation): Entry[] {
+  const { helicopter, flight, fuelPlan } = evaluation;
   const { weight, density, fuelRate } = DISPLAY_UNITS[helicopter.units];
   const entries: Entry[] = [
     { label: 'Density', content: createMeasurement(helicopter.fuelDensityKgPerL, density) },
@@ -101,10 +104,14 @@ function createFuelEntries({ helicopter, flight, fuelPlan }: FlightEvaluation): 
     {
       label: 'Planning rate',
       content: createMeasurement(fuelPlan.planningRateKgPerH, fuelRate, 'up'),
-      note: flight.leg?.fuelKgPerH === undefined ? undefined : 'Entered by the pilot',
+      note: getLegDraft(flight).fuelKgPerH === undefined ? undefined : 'Entered by the pilot',
     },
     { label: 'Endurance', content: createMeasurement(fuelPlan.enduranceMin, MINUTES, 'down') },
-    { label: 'Left at landing', content: createMeasurement(fuelPlan.reserveMin, MINUTES, 'down') },
+    {
+      label: 'Left at landing',
+      content: createMeasurement(fuelPlan.reserveMin, MINUTES, 'down'),
+      note: describeBurnProblem(evaluation),
+    },
   ];
 }
 

@@ -2,11 +2,11 @@ import { compact } from 'es-toolkit';
 import { FUEL_STATE_LABELS, FUEL_STATES, type FuelState } from '../charts/envelopeChartData';
 import type { FlightEvaluation } from '../flight/evaluateFlight';
 import type { LimitStatus } from '../flight/limitStatus';
+import { getLoadCases, type LoadCase } from '../flight/loadCases';
 import type { Units } from '../records/fieldSchemas';
 import { DISPLAY_UNITS } from '../units/displayUnits';
 import { isAbove } from '../units/rounding';
 import { getCgExcess } from '../weightBalance/loadState';
-import { getLoadCases, type LoadCase } from './loadCases';
 import type { StateRow } from './manifest';
 import { createLateralMeasurement, createMeasurement } from './measurement';
 

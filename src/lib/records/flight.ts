@@ -48,7 +48,7 @@ export const flightSchema = z.object({
   isSandFilterOperating: z.boolean(),
   isHeatingOn: z.boolean(),
   leg: legSchema.nullable(),
-  /** Holds the E6B's entries while leg is null. No calculation reads it. */
+  /** Holds the E6B's entries while leg is null. Only the planning rate reads it. */
   legDraft: legDraftSchema.nullable(),
   /** The status as saved. getFlightStatus also accounts for later changes to the helicopter. */
   status: z.enum(['draft', 'checked', 'sent']),

@@ -44,6 +44,16 @@ export function getLoadedStations(helicopter: Helicopter, flight: Flight): Loade
   return loadedStations.concat(Array.from(unmatchedLoads.values(), createRemovedStation));
 }
 
+/** Returns the flight's loads with the arms in force, which they keep if a station is deleted. */
+export function getLoadsWithCurrentArms(helicopter: Helicopter, flight: Flight): StationLoad[] {
+  const stations = getLoadedStations(helicopter, flight);
+  return flight.stations.map(load => {
+    const { label, armLongM, armLatM } =
+      stations.find(({ stationId }) => stationId === load.stationId) ?? load;
+    return { ...load, label, armLongM, armLatM };
+  });
+}
+
 export function isOccupied(station: LoadedStation): boolean {
   return isSeat(station) && station.weightKg > 0;
 }

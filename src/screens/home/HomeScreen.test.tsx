@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildFlight, buildHelicopter } from '../../../dev/samples/buildRecords';
 import { SURVEY_FLIGHT, SURVEY_HELICOPTER } from '../../../dev/samples/sampleFleet';
+import { SWING_HOOK } from '../../../dev/testing/evaluateCase';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { enterText, getInput, openTile, pressButton } from '../../../dev/testing/userActions';
 
@@ -52,6 +53,20 @@ test('a red OGE margin is shown with its altitude and OAT', async () => {
 
   expect(
     screen.getByLabelText('Warning: OGE hover: 16 kg over at 10,000 ft, +20 °C'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  [{ pressureAltitudeFt: 10000, oatC: 20 }, 'Warning: Out of limits'],
+  [{ pressureAltitudeFt: 10000, oatC: 40 }, 'Note: Check OGE'],
+  [{ hasConfirmedConditions: false }, 'Note: Check OGE'],
+])('with a hook load and %j, the Loading tile says %s', async (conditions, expectedStatus) => {
+  const flight = buildFlight({ hookLoadKg: 1000, ...conditions });
+
+  await renderApp({ helicopters: [buildHelicopter(SWING_HOOK)], flights: [flight] });
+
+  expect(
+    screen.getByRole('button', { name: `Loading, 2,585 kg, ${expectedStatus}` }),
   ).toBeOnTheScreen();
 });
 

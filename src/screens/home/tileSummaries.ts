@@ -2,7 +2,9 @@ import type { FlightScreenName } from '../../components/flight/flightScreens';
 import { describeResults } from '../../lib/flight/describeResults';
 import type { FlightEvaluation } from '../../lib/flight/evaluateFlight';
 import { isViolation } from '../../lib/flight/finding';
+import { hasFinding } from '../../lib/flight/hasFinding';
 import { getUnconfirmedStatus, type LimitStatus } from '../../lib/flight/limitStatus';
+import { getLoadCases } from '../../lib/flight/loadCases';
 import { DISPLAY_UNITS } from '../../lib/units/displayUnits';
 import { formatBearing, formatCount, formatNumber, formatValue } from '../../lib/units/format';
 
@@ -31,18 +33,17 @@ export const INVALID_ENTRY_SUMMARIES: TileSummaries = {
   Manifest: INVALID_ENTRY_SUMMARY,
 };
 
-function summarizeLoading({
-  helicopter,
-  weightBalance,
-  loadingFindings,
-}: FlightEvaluation): TileSummary {
+function summarizeLoading(evaluation: FlightEvaluation): TileSummary {
+  const { helicopter, weightBalance, loadingFindings } = evaluation;
   const unit = DISPLAY_UNITS[helicopter.units].weight;
   const figure = { text: formatValue(weightBalance.takeoffWeightKg, unit), unit: unit.symbol };
-  if (loadingFindings.some(isViolation)) {
-    const isIncomplete = loadingFindings.some(
-      ({ kind }) => kind === 'noPilot' || kind === 'noFuel',
-    );
+  // ogeHover is a finding only with a hook load, whose maximum weight it is.
+  if (loadingFindings.some(isViolation) || hasFinding(evaluation, ['ogeHover'])) {
+    const isIncomplete = hasFinding(evaluation, ['noPilot', 'noFuel']);
     return { figure, status: 'exceeded', caption: isIncomplete ? 'Incomplete' : 'Out of limits' };
+  }
+  if (getLoadCases(evaluation).attached?.isMaxWeightKnown === false) {
+    return { figure, status: 'unknown', caption: 'Check OGE' };
   }
   return loadingFindings.length > 0
     ? { figure, status: 'caution', caption: formatCount(loadingFindings.length, 'caution') }

@@ -5,6 +5,7 @@ import { DISPLAY_UNITS, type DisplayUnit } from '../../units/displayUnits';
 import { formatConditions, formatNumber, formatQuantity, formatWeight } from '../../units/format';
 import { getLandingFuelKg } from '../../weightBalance/loadProfile';
 import type { FlightEvaluation } from '../evaluateFlight';
+import { getLegDraft } from '../legDraft';
 import { MARGIN_THRESHOLDS } from '../limitStatus';
 import { explainConditionsLookup } from './explainLookup';
 import { listCorrectionLines, type WorkedStep } from './workedStep';
@@ -14,11 +15,12 @@ export function getPreciseFuelRateUnit(units: Units): DisplayUnit {
   return { ...DISPLAY_UNITS[units].fuelRate, decimalCount: 1 };
 }
 
-function describePlanningRate({ leg, oatC }: Flight): string {
-  if (leg?.fuelKgPerH !== undefined) {
+function describePlanningRate(flight: Flight): string {
+  const { fuelKgPerH, cruiseAltitudeFt } = getLegDraft(flight);
+  if (fuelKgPerH !== undefined) {
     return 'The planning rate is the one that you typed on the E6B.';
   }
-  const cruise = formatConditions({ pressureAltitudeFt: leg?.cruiseAltitudeFt ?? 0, oatC });
+  const cruise = formatConditions({ pressureAltitudeFt: cruiseAltitudeFt, oatC: flight.oatC });
   return `The planning rate is this chart, corrected, at the cruise altitude set on the E6B (${cruise}). The rate at a high hover site would understate a low leg.`;
 }
 

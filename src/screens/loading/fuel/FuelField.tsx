@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SegmentedControl } from '../../../components/fields/SegmentedControl';
 import type { FlightNumberFieldProps } from '../../../components/flight/FlightNumberField';
+import { selectHasInvalidEntry } from '../../../lib/store/selectors';
 import { useAppState } from '../../../lib/store/useAppStore';
 import { SPACING } from '../../../lib/theme/metrics';
 import type { DisplayUnit } from '../../../lib/units/displayUnits';
@@ -30,7 +31,7 @@ export function FuelField<Measure extends string>({
   footer,
   ...fieldProps
 }: FuelFieldProps<Measure>) {
-  const isInvalid = useAppState(state => fieldProps.fieldId in state.workingCopy.invalidEntries);
+  const hasInvalidEntry = useAppState(selectHasInvalidEntry);
   return (
     <LoadField
       {...fieldProps}
@@ -42,7 +43,7 @@ export function FuelField<Measure extends string>({
         <>
           <AppText preset="label">{fieldProps.label}</AppText>
           <AppText preset="caption" color="textSecondary">
-            {isInvalid ? '–' : caption}
+            {hasInvalidEntry ? '–' : caption}
           </AppText>
         </>
       }

@@ -1,33 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Figure } from '../../../components/Figure';
-import { StatusText, type StatusTextProps } from '../../../components/status/StatusText';
-import type { FlightEvaluation } from '../../../lib/flight/evaluateFlight';
-import { hasFinding } from '../../../lib/flight/hasFinding';
-import { LEG_FINDING_KINDS } from '../../../lib/flight/legNotices';
-import { getUnconfirmedStatus } from '../../../lib/flight/limitStatus';
+import { StatusText } from '../../../components/status/StatusText';
+import { describeReserve } from '../../../lib/flight/describeReserve';
 import { selectHasInvalidEntry } from '../../../lib/store/selectors';
 import { useAppState } from '../../../lib/store/useAppStore';
 import { useFlightEvaluation } from '../../../lib/store/useFlightEvaluation';
 import { SPACING } from '../../../lib/theme/metrics';
 import { DISPLAY_UNITS } from '../../../lib/units/displayUnits';
-import { formatNumber, formatValue } from '../../../lib/units/format';
-
-/** The reserve is never green while the burn is missing or the leg has a finding. */
-function describeReserve(evaluation: FlightEvaluation): StatusTextProps {
-  const { flight, fuelPlan } = evaluation;
-  if (flight.fuelBurnKg === 0) {
-    return { status: 'unknown', text: 'No burn entered' };
-  }
-  if (fuelPlan.kind === 'outOfChart') {
-    return { status: 'exceeded', text: 'Reserve is out of chart' };
-  }
-  const isBurnInDoubt = hasFinding(evaluation, LEG_FINDING_KINDS);
-  return {
-    status: isBurnInDoubt ? getUnconfirmedStatus(fuelPlan.status) : fuelPlan.status,
-    text: `${formatNumber(fuelPlan.reserveMin, 0, 'down')} min reserve`,
-  };
-}
+import { formatValue } from '../../../lib/units/format';
 
 export function LandingFuelRow() {
   const evaluation = useFlightEvaluation();

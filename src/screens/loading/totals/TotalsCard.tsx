@@ -7,11 +7,11 @@ import {
   FUEL_STATE_LABELS,
   type EnvelopeChartData,
 } from '../../../lib/charts/envelopeChartData';
+import { getLoadCases, type LoadCase } from '../../../lib/flight/loadCases';
 import { selectHasInvalidEntry } from '../../../lib/store/selectors';
 import { useAppState } from '../../../lib/store/useAppStore';
 import { useFlightEvaluation } from '../../../lib/store/useFlightEvaluation';
 import { SPACING } from '../../../lib/theme/metrics';
-import type { LoadProfile } from '../../../lib/weightBalance/loadProfile';
 import { LateralChart } from './LateralChart';
 import { StateTotals } from './StateTotals';
 
@@ -25,21 +25,27 @@ function omitPoints(data: EnvelopeChartData): EnvelopeChartData {
 
 /** Weight and CG at take-off and landing, as figures and on both graphs. */
 export function TotalsCard() {
-  const { helicopter, weightBalance } = useFlightEvaluation();
+  const evaluation = useFlightEvaluation();
+  const { helicopter, weightBalance } = evaluation;
   const hasInvalidEntry = useAppState(selectHasInvalidEntry);
   const { isWide, isPhoneLandscape, isLargeText } = useLayoutClass();
   const { units } = helicopter;
-  const { internal, attached } = weightBalance;
+  const { internal, attached } = getLoadCases(evaluation);
   const chartData = createEnvelopeChartData(weightBalance, units);
   const chartHeight = CHART_HEIGHTS[isWide && !isPhoneLandscape ? 'tablet' : 'phone'];
 
-  const renderTotals = (profile: LoadProfile, labelSuffix: string, preset: 'result' | 'value') => (
+  const renderTotals = (
+    { profile, maxWeightKg }: LoadCase,
+    labelSuffix: string,
+    preset: 'result' | 'value',
+  ) => (
     <View style={[styles.totals, !isLargeText && styles.columns]}>
       {(['takeoff', 'landing'] as const).map(phase => (
         <View key={phase} style={!isLargeText && styles.column}>
           <StateTotals
             label={FUEL_STATE_LABELS[phase] + labelSuffix}
             state={hasInvalidEntry ? null : profile[phase]}
+            maxWeightKg={maxWeightKg}
             units={units}
             preset={preset}
           />

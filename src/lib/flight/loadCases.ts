@@ -1,7 +1,7 @@
-import type { FlightEvaluation } from '../flight/evaluateFlight';
 import type { LoadProfile } from '../weightBalance/loadProfile';
+import type { FlightEvaluation } from './evaluateFlight';
 
-/** A load profile with the maximum weight that the manifest prints beside it. */
+/** A load profile with the maximum weight that applies to it. */
 export interface LoadCase {
   profile: LoadProfile;
   /** Follows "Take-off", "Landing" or "Zero fuel". */
