@@ -2,6 +2,7 @@ import { chunk, difference, identity, noop } from 'es-toolkit';
 import { z } from 'zod';
 import { flightSchema } from '../records/flight';
 import { helicopterSchema } from '../records/helicopter';
+import { pendingSendSchema } from '../records/pendingSend';
 import { sentManifestSchema } from '../records/sentManifest';
 import { settingsSchema } from '../records/settings';
 import { workingCopySchema } from '../records/workingCopy';
@@ -53,9 +54,10 @@ export function readBackup(store: AppStore): Promise<Backup> {
     const sentManifests = await readAndConvert(takeKeys('manifest'), sentManifestSchema, manifest =>
       createListEntry('sentManifests', manifest),
     );
-    // These reads only collect raw text: of unreadable singletons, and of a newer version's types.
+    // These reads only collect raw text: of the unreadable records of other types.
     await readAndConvert(takeKeys('settings'), settingsSchema, noop);
     await readAndConvert(takeKeys('workingCopy'), workingCopySchema, noop);
+    await readAndConvert(takeKeys('pendingSend'), pendingSendSchema, noop);
     await readAndConvert(remainingKeys, z.never(), noop);
 
     const rawEntries = unreadableRecords.map(({ key, rawText }) =>

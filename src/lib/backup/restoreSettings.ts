@@ -57,8 +57,11 @@ function getUnsavedEdits({ workingCopy }: DataFile, savedFlight: Flight): Workin
   if (workingCopy?.flight?.id !== savedFlight.id) {
     return EMPTY_WORKING_COPY;
   }
-  const { helicopterId } = savedFlight;
-  return { ...workingCopy, flight: { ...workingCopy.flight, helicopterId, status: 'draft' } };
+  const { helicopterId, updatedAt } = savedFlight;
+  return {
+    ...workingCopy,
+    flight: { ...workingCopy.flight, helicopterId, updatedAt, status: 'draft' },
+  };
 }
 
 /**

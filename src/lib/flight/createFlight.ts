@@ -1,6 +1,6 @@
 import { v4 as createId } from 'uuid';
 import { PILOT_STATION } from '../aircraft/stations';
-import { FLIGHT_DEFAULTS, type Flight } from '../records/flight';
+import { applyFlightDetails, FLIGHT_DEFAULTS, type Flight } from '../records/flight';
 import type { Pilot } from '../records/settings';
 import { getCalendarDate } from '../units/calendarDate';
 import { updateStationLoad } from '../weightBalance/loadedStations';
@@ -27,13 +27,9 @@ export function createFlight(helicopterId: string, pilot: Pilot | null, now: Dat
   };
 }
 
-/** Returns a draft dated now. The conditions of another day must be confirmed again. */
+/** Returns a draft dated now. */
 export function copyFlight(source: Flight, now: Date): Flight {
   const draftFields = createDraftFields(now);
-  return {
-    ...source,
-    ...draftFields,
-    name: getNextFlightName(source.name, now),
-    hasConfirmedConditions: source.hasConfirmedConditions && source.date === draftFields.date,
-  };
+  const name = getNextFlightName(source.name, now);
+  return { ...applyFlightDetails(source, { name, date: draftFields.date }), ...draftFields };
 }

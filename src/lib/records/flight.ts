@@ -85,3 +85,9 @@ export const FLIGHT_DEFAULTS = {
   status: 'draft',
   checkedHelicopterUpdatedAt: null,
 } satisfies Partial<Flight>;
+
+/** Returns a draft with details. The conditions of another day must be confirmed again. */
+export function applyFlightDetails(flight: Flight, details: FlightDetails): Flight {
+  const hasConfirmedConditions = flight.hasConfirmedConditions && flight.date === details.date;
+  return { ...flight, ...details, hasConfirmedConditions, status: 'draft' };
+}

@@ -1,5 +1,6 @@
+import { v4 as createId } from 'uuid';
 import { z } from 'zod';
-import { manifestSchema } from '../manifest/manifest';
+import { manifestSchema, type Manifest } from '../manifest/manifest';
 import { idSchema, timestampSchema } from './fieldSchemas';
 
 /** One send of a manifest. It is written once and never changed. */
@@ -11,3 +12,7 @@ export const sentManifestSchema = z.object({
 });
 
 export type SentManifest = z.infer<typeof sentManifestSchema>;
+
+export function createSentManifest(flightId: string, manifest: Manifest): SentManifest {
+  return { id: createId(), flightId, sentAt: new Date().toISOString(), manifest };
+}

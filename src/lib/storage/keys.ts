@@ -1,4 +1,5 @@
-export type RecordType = 'settings' | 'workingCopy' | 'helicopter' | 'flight' | 'manifest';
+export type RecordType =
+  'settings' | 'workingCopy' | 'helicopter' | 'flight' | 'manifest' | 'pendingSend';
 
 export function getRecordKey(recordType: RecordType, id: string): string {
   return `${recordType}:${id}`;

@@ -5,6 +5,8 @@ import { EMPTY_WORKING_COPY, type WorkingCopy } from '../records/workingCopy';
 import type { UnreadableRecord } from '../storage/readRecords';
 import { createSingletonKey } from '../storage/singletonRecord';
 
+export type StoredWorkingCopy = [key: string, workingCopy: WorkingCopy];
+
 export interface AppState {
   launchStatus: 'loading' | 'failed' | 'ready';
   settings: Settings;
@@ -16,6 +18,8 @@ export interface AppState {
   savedFlight: Flight | null;
   workingCopy: WorkingCopy;
   workingCopyKey: string;
+  /** Unsaved edits whose flight was not active at launch, which happens only after a failed read. */
+  inactiveWorkingCopies: StoredWorkingCopy[];
   /** While true, the working copy is not written. */
   isDragging: boolean;
   unreadableRecords: UnreadableRecord[];
@@ -33,6 +37,7 @@ export function createInitialState(): AppState {
     savedFlight: null,
     workingCopy: EMPTY_WORKING_COPY,
     workingCopyKey: createSingletonKey('workingCopy'),
+    inactiveWorkingCopies: [],
     isDragging: false,
     unreadableRecords: [],
     failedTask: null,

@@ -1,14 +1,17 @@
 import { range } from 'es-toolkit';
 import { buildFlight, buildHelicopter } from '../../../dev/samples/buildRecords';
+import { buildSentManifest } from '../../../dev/samples/buildSentManifest';
 import { launchStore, relaunchStore } from '../../../dev/testing/launchStore';
 import { MAX_KEYS_PER_CALL } from '../services/storageService';
 import { filterKeys } from '../storage/keys';
+import { encodeRecord } from '../storage/recordCodec';
 import { getSentManifestKey } from '../storage/sentManifestKeys';
 import { deleteFlight } from './deleteFlight';
 import { selectActiveFlight } from './selectors';
 import { editActiveFlight } from './workingCopyActions';
 import { startWorkingCopyWriter } from './workingCopyWriter';
 
+const MANIFEST_TEXT = encodeRecord(buildSentManifest());
 const OTHER_MANIFEST_KEY = getSentManifestKey({ flightId: 'other', id: '0' });
 
 /** The flight "active" has manifestCount sent manifests and a stored, unsaved edit. */
@@ -19,7 +22,9 @@ async function launchWithEdits(manifestCount = 2) {
   const store = await launchStore({
     helicopters: [buildHelicopter()],
     flights: [buildFlight({ id: 'active' }), buildFlight({ id: 'other' })],
-    rawEntries: Object.fromEntries([...manifestKeys, OTHER_MANIFEST_KEY].map(key => [key, '{}'])),
+    rawEntries: Object.fromEntries(
+      [...manifestKeys, OTHER_MANIFEST_KEY].map(key => [key, MANIFEST_TEXT]),
+    ),
   });
   const writer = startWorkingCopyWriter(store);
   editActiveFlight(store, { fuelTakeoffKg: 222 });
@@ -114,4 +119,14 @@ test('stays deleted when the write that clears the working copy never happens', 
     workingCopy: { flight: null },
     unreadableRecords: [],
   });
+});
+
+test('leaves an unreadable manifest of the flight as it is', async () => {
+  const store = await launchWithEdits();
+  const key = getSentManifestKey({ flightId: 'active', id: 'newer' });
+  store.storage.entries.set(key, '{"schemaVersion":2}');
+
+  await deleteFlight(store, 'active');
+
+  expect(store.storage.entries.has(key)).toBe(true);
 });

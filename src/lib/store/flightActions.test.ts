@@ -175,3 +175,14 @@ test('renaming the active flight keeps its unsaved edits', async () => {
 
   expect(getActiveFlight(store)).toMatchObject({ name: 'Ridge', date: '2027-02-01', oatC: 30 });
 });
+
+test('changing the date asks for the conditions again', async () => {
+  const store = await launchWithFlight({ hasConfirmedConditions: true });
+
+  await updateFlightDetails(store, store.getState().savedFlight, {
+    name: 'Ridge',
+    date: '2027-02-01',
+  });
+
+  expect((await readSavedFlight(store)).hasConfirmedConditions).toBe(false);
+});

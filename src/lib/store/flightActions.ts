@@ -1,13 +1,20 @@
 import { PILOT_STATION } from '../aircraft/stations';
 import { copyFlight, createFlight } from '../flight/createFlight';
 import { checkFlight } from '../flight/flightStatus';
-import { flightSchema, type Flight, type FlightDetails } from '../records/flight';
+import {
+  applyFlightDetails,
+  flightSchema,
+  type Flight,
+  type FlightDetails,
+} from '../records/flight';
 import type { Helicopter } from '../records/helicopter';
 import type { Pilot } from '../records/settings';
-import { EMPTY_WORKING_COPY } from '../records/workingCopy';
+import { EMPTY_WORKING_COPY, rebaseWorkingCopy } from '../records/workingCopy';
 import { getRecordKey } from '../storage/keys';
 import { writeRecords } from '../storage/writeRecords';
 import type { AppStore } from './appStore';
+import { matchWorkingCopy } from './matchWorkingCopy';
+import { replaceStoredFlight } from './replaceStoredFlight';
 import { selectActiveFlight, selectActiveHelicopter, selectHasInvalidEntry } from './selectors';
 import { writeActiveRecords } from './writeActiveRecords';
 
@@ -43,11 +50,19 @@ export function duplicateActiveFlight(store: AppStore): Promise<void> {
 
 /** Makes a stored flight and its helicopter active. It discards another flight's unsaved edits. */
 export function activateFlight(store: AppStore, flight: Flight): Promise<void> {
-  return store.runExclusive(async ({ savedFlight }) => {
+  return store.runExclusive(async ({ savedFlight, workingCopyKey, inactiveWorkingCopies }) => {
     if (savedFlight?.id !== flight.id) {
-      store.setState(
-        await writeActiveRecords(store, { helicopterId: flight.helicopterId, flight }),
-      );
+      const changes = await writeActiveRecords(store, {
+        helicopterId: flight.helicopterId,
+        flight,
+      });
+      store.setState({
+        ...changes,
+        ...matchWorkingCopy(
+          [...inactiveWorkingCopies, [workingCopyKey, EMPTY_WORKING_COPY]],
+          flight,
+        ),
+      });
     }
   });
 }
@@ -58,24 +73,12 @@ export function updateFlightDetails(
   storedFlight: Flight,
   details: FlightDetails,
 ): Promise<void> {
-  return store.runExclusive(async state => {
-    if (details.name === storedFlight.name && details.date === storedFlight.date) {
-      return;
-    }
-    const flight: Flight = {
-      ...storedFlight,
-      ...details,
-      status: 'draft',
-      updatedAt: new Date().toISOString(),
-    };
-    await writeRecords(store.storage, { [getRecordKey('flight', flight.id)]: flight });
-    if (state.savedFlight?.id === flight.id) {
-      store.setState(({ workingCopy }) => ({
-        savedFlight: flight,
-        workingCopy: workingCopy.flight
-          ? { ...workingCopy, flight: { ...workingCopy.flight, ...details } }
-          : workingCopy,
-      }));
+  return store.runExclusive(async () => {
+    if (details.name !== storedFlight.name || details.date !== storedFlight.date) {
+      await replaceStoredFlight(store, {
+        ...applyFlightDetails(storedFlight, details),
+        updatedAt: new Date().toISOString(),
+      });
     }
   });
 }
@@ -122,7 +125,10 @@ export function saveActiveFlight(store: AppStore): Promise<SaveFlightResult> {
       settings,
       savedFlight: flight,
       // An edit made during the write stays unsaved.
-      workingCopy: workingCopy === state.workingCopy ? EMPTY_WORKING_COPY : workingCopy,
+      workingCopy:
+        workingCopy === state.workingCopy
+          ? EMPTY_WORKING_COPY
+          : rebaseWorkingCopy(workingCopy, flight),
     }));
     return { kind: 'saved', helicopter, flight };
   });

@@ -73,3 +73,10 @@ test.each(['failKeyList', 'failReads', 'failWrites'])(
     expect(store.getState().helicopters).toEqual([helicopter, otherHelicopter]);
   },
 );
+
+test('deleting a helicopter that an unreadable flight names is rejected', async () => {
+  const rawEntries = { 'flight:newer': '{"schemaVersion":2,"helicopterId":"other"}' };
+  const store = await launchStore({ ...storedData, rawEntries });
+
+  await expect(deleteHelicopter(store, otherHelicopter.id)).rejects.toThrow('flight:newer');
+});

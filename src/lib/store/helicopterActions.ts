@@ -47,19 +47,19 @@ export function activateHelicopter(store: AppStore, helicopterId: string): Promi
 export type DeleteHelicopterResult =
   { kind: 'deleted' } | { kind: 'referenced'; flights: Flight[] };
 
-/** Rejects if a flight's read fails, since that flight may reference the helicopter. */
+/** Rejects if an unreadable flight may reference the helicopter. */
 async function readReferencingFlights(
   store: AppStore,
   helicopterId: string,
   flightCache?: FlightCache,
 ): Promise<Flight[]> {
   const flights = await readAllFlights(store, flightCache);
-  const failedRecord = getUnreadableFlights(store.getState()).find(
-    ({ cause }) => cause === 'readFailed',
+  const unreadableFlight = getUnreadableFlights(store.getState()).find(
+    ({ rawText }) => rawText === null || rawText.includes(JSON.stringify(helicopterId)),
   );
-  if (failedRecord) {
+  if (unreadableFlight) {
     throw new Error(
-      `The read of key=${failedRecord.key} failed; it may reference helicopterId=${helicopterId}`,
+      `The unreadable flight at key=${unreadableFlight.key} may reference helicopterId=${helicopterId}`,
     );
   }
   return flights.filter(flight => flight.helicopterId === helicopterId);

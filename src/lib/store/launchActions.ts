@@ -1,25 +1,34 @@
 import { flightSchema } from '../records/flight';
 import { helicopterSchema } from '../records/helicopter';
 import { DEFAULT_SETTINGS, settingsSchema } from '../records/settings';
-import { EMPTY_WORKING_COPY, workingCopySchema } from '../records/workingCopy';
+import { workingCopySchema } from '../records/workingCopy';
 import type { StorageService } from '../services/storageService';
 import { filterKeys, getRecordKey } from '../storage/keys';
 import { readRecords } from '../storage/readRecords';
-import { readSingletonRecord } from '../storage/singletonRecord';
+import { createSingletonKey, readSingletonRecords } from '../storage/singletonRecord';
 import type { AppState } from './appState';
 import type { AppStore } from './appStore';
+import { matchWorkingCopy } from './matchWorkingCopy';
 import { selectHelicopter } from './selectors';
 
 /** Reads every helicopter but only the active flight. Rejects when the key list cannot be read. */
 async function readStoredState(storage: StorageService): Promise<Partial<AppState>> {
   const allKeys = await storage.getAllKeys();
   const [settingsRead, workingCopyRead, helicoptersRead] = await Promise.all([
-    readSingletonRecord(storage, { allKeys, recordType: 'settings', schema: settingsSchema }),
-    readSingletonRecord(storage, { allKeys, recordType: 'workingCopy', schema: workingCopySchema }),
+    readSingletonRecords(storage, { allKeys, recordType: 'settings', schema: settingsSchema }),
+    readSingletonRecords(storage, {
+      allKeys,
+      recordType: 'workingCopy',
+      schema: workingCopySchema,
+    }),
     readRecords(storage, filterKeys(allKeys, 'helicopter'), helicopterSchema),
   ]);
-  const settings = settingsRead.record ?? DEFAULT_SETTINGS;
-  const workingCopy = workingCopyRead.record ?? EMPTY_WORKING_COPY;
+  // The oldest settings are the original ones, which apply again as soon as they can be read.
+  const [oldestSettings] = settingsRead.records;
+  const [settingsKey, settings] = oldestSettings ?? [
+    createSingletonKey('settings'),
+    DEFAULT_SETTINGS,
+  ];
   const helicopters = [...helicoptersRead.records.values()];
 
   const flightKeys = settings.activeFlightId
@@ -32,13 +41,11 @@ async function readStoredState(storage: StorageService): Promise<Partial<AppStat
 
   return {
     settings,
-    settingsKey: settingsRead.key,
+    settingsKey,
     helicopters,
     flightCount: filterKeys(allKeys, 'flight').length,
     savedFlight,
-    workingCopy:
-      savedFlight && workingCopy.flight?.id === savedFlight.id ? workingCopy : EMPTY_WORKING_COPY,
-    workingCopyKey: workingCopyRead.key,
+    ...matchWorkingCopy([...workingCopyRead.records], savedFlight),
     unreadableRecords: [settingsRead, workingCopyRead, helicoptersRead, flightRead].flatMap(
       read => read.unreadableRecords,
     ),

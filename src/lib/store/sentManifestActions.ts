@@ -3,11 +3,11 @@ import { checkFlight } from '../flight/flightStatus';
 import type { Flight } from '../records/flight';
 import type { Helicopter } from '../records/helicopter';
 import { sentManifestSchema, type SentManifest } from '../records/sentManifest';
-import { getRecordKey } from '../storage/keys';
 import { readRecords } from '../storage/readRecords';
 import { filterSentManifestKeys, getSentManifestKey } from '../storage/sentManifestKeys';
 import { writeRecords } from '../storage/writeRecords';
 import type { AppStore } from './appStore';
+import { replaceStoredFlight } from './replaceStoredFlight';
 
 /** The saved records from which a manifest was created. */
 interface ManifestSource {
@@ -57,13 +57,11 @@ export function recordSend(
     const isUnchanged =
       savedFlight !== null &&
       isEqual(omit(savedFlight, ['updatedAt']), omit(source.flight, ['updatedAt']));
-    const flight = getFlightAfterSend(source);
-    await writeRecords(store.storage, {
-      [getSentManifestKey(sentManifest)]: sentManifest,
-      ...(isUnchanged && { [getRecordKey('flight', flight.id)]: flight }),
-    });
+    const manifestRecords = { [getSentManifestKey(sentManifest)]: sentManifest };
     if (isUnchanged) {
-      store.setState({ savedFlight: flight });
+      await replaceStoredFlight(store, getFlightAfterSend(source), manifestRecords);
+    } else {
+      await writeRecords(store.storage, manifestRecords);
     }
   });
 }

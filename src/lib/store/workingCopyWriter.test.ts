@@ -1,5 +1,6 @@
 import { buildFlight, buildHelicopter } from '../../../dev/samples/buildRecords';
 import { launchStore, relaunchStore } from '../../../dev/testing/launchStore';
+import { activateFlight, saveActiveFlight, updateFlightDetails } from './flightActions';
 import { dismissFailedTask, retryFailedTask } from './runWithRetry';
 import { selectActiveFlight } from './selectors';
 import { discardEdits, editActiveFlight, setIsDragging } from './workingCopyActions';
@@ -98,4 +99,45 @@ describe('after a failed write', () => {
 
     expect(store.getState().failedTask).toBeNull();
   });
+});
+
+describe('after a launch at which one read failed', () => {
+  async function relaunchWithFailedRead(keyPrefix) {
+    editActiveFlight(store, { oatC: 30 });
+    await waitForWrite();
+    const { storage } = store;
+    const getMany = keys =>
+      keys.some(key => key.startsWith(keyPrefix))
+        ? Promise.reject(new Error('I/O'))
+        : storage.getMany(keys);
+    return relaunchStore({ ...storage, getMany });
+  }
+
+  test('the working copy that was unreadable does not replace a later save', async () => {
+    const secondStore = await relaunchWithFailedRead('workingCopy:');
+
+    editActiveFlight(secondStore, { oatC: 40 });
+    await saveActiveFlight(secondStore);
+
+    expect(await readStoredOatC()).toBe(40);
+  });
+
+  test.each(['flight:', 'settings:'])(
+    'opening the flight after a failed read of %s restores its edits',
+    async keyPrefix => {
+      const secondStore = await relaunchWithFailedRead(keyPrefix);
+
+      await activateFlight(secondStore, buildFlight());
+
+      expect(selectActiveFlight(secondStore.getState()).oatC).toBe(30);
+    },
+  );
+});
+
+test('unsaved edits survive a relaunch straight after a rename', async () => {
+  editActiveFlight(store, { oatC: 30 });
+
+  await updateFlightDetails(store, buildFlight(), { name: 'Ridge', date: '2027-01-04' });
+
+  expect(await readStoredOatC()).toBe(30);
 });

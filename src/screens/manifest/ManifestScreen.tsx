@@ -28,7 +28,10 @@ export function ManifestScreen({ navigation }: ScreenProps<'Manifest'>) {
   const manifest = useMemo(() => createManifest(evaluation, new Date()), [evaluation]);
   const confirmAction = useConfirmConditionsAction();
   const history = useSentManifests(flight.id);
-  const { sendActiveFlight, isSending, dialogs } = useSendManifest(history.reloadHistory);
+  const { sendActiveFlight, isSending, dialogs } = useSendManifest(
+    flight.id,
+    history.reloadHistory,
+  );
 
   if (hasInvalidEntry) {
     return (

@@ -3,15 +3,17 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { useShowMessage } from '../../components/MessageProvider';
 import { StatusBanner } from '../../components/status/StatusBanner';
 import { formatUtcTime, getVerdict } from '../../lib/manifest/manifestText';
-import type { SentManifest } from '../../lib/records/sentManifest';
-import { readSentManifest } from '../../lib/store/sentManifestActions';
+import { createSentManifest, type SentManifest } from '../../lib/records/sentManifest';
+import { runWithRetry } from '../../lib/store/runWithRetry';
+import { readSentManifest, recordResend } from '../../lib/store/sentManifestActions';
 import { useAppStore } from '../../lib/store/useAppStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { ManifestPreview } from './preview/ManifestPreview';
 import { SendBar } from './SendBar';
-import { useSendManifest } from './useSendManifest';
+import { describeSend, useManifestComposer } from './useManifestComposer';
 
 /** A manifest as it was sent, whatever has been edited since. */
 export function SentManifestScreen({ navigation, route }: ScreenProps<'SentManifest'>) {
@@ -19,11 +21,21 @@ export function SentManifestScreen({ navigation, route }: ScreenProps<'SentManif
   const { manifestKey } = route.params;
   // undefined while the record is read, and null when it is unreadable.
   const [sentManifest, setSentManifest] = useState<SentManifest | null>();
-  const { resendManifest, isSending, dialogs } = useSendManifest();
+  const showMessage = useShowMessage();
+  const { composeManifest, dialogs } = useManifestComposer();
 
   useEffect(() => {
     readSentManifest(store, manifestKey).then(setSentManifest);
   }, [store, manifestKey]);
+
+  async function resendManifest({ flightId, manifest }: SentManifest): Promise<void> {
+    if (await composeManifest(manifest)) {
+      await runWithRetry(store, async () => {
+        await recordResend(store, createSentManifest(flightId, manifest));
+        showMessage(describeSend(manifest));
+      });
+    }
+  }
 
   const subtitle = sentManifest ? formatUtcTime(sentManifest.sentAt) : undefined;
   return (
@@ -38,7 +50,6 @@ export function SentManifestScreen({ navigation, route }: ScreenProps<'SentManif
           <SendBar
             sendAction={{
               label: 'Resend',
-              isBusy: isSending,
               onPress: () => resendManifest(sentManifest),
             }}
           />

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildFlight } from '../../../dev/samples/buildRecords';
 import { completeSend, openManifest } from '../../../dev/testing/manifestActions';
-import { advanceTime } from '../../../dev/testing/renderApp';
-import { enterText, pressButton, pressElement } from '../../../dev/testing/userActions';
+import { advanceTime, relaunchApp } from '../../../dev/testing/renderApp';
+import { enterText, openTile, pressButton, pressElement } from '../../../dev/testing/userActions';
 import { PDF_TIMEOUT_MS } from '../../lib/export/writeAttachments';
 
 async function pressSend(fakeOptions, storedData = {}) {
@@ -94,6 +94,29 @@ describe('without a mail account', () => {
     await pressButton('Share instead');
 
     expect(screen.getByText('Could not share the files')).toBeOnTheScreen();
+  });
+});
+
+describe('after a relaunch', () => {
+  test('a send whose question was not answered can still be recorded', async () => {
+    const services = await pressSend({ mail: 'refuse' });
+    await pressButton('Share instead');
+
+    await relaunchApp(services);
+    await openTile('Manifest');
+    await pressButton('Yes, sent');
+
+    expect(screen.getByText('Sent')).toBeOnTheScreen();
+  });
+
+  test('a completed send is not asked about', async () => {
+    const services = await openManifest();
+    await completeSend();
+
+    await relaunchApp(services);
+    await openTile('Manifest');
+
+    expect(screen.queryByText('Was the manifest sent?')).toBeNull();
   });
 });
 

@@ -91,7 +91,7 @@ test('one tap adopts the leg fuel, rounded up, as the burn', async () => {
 
 test.each([
   [0, 'Note: No burn entered'],
-  [60, 'Note: 80 min reserve'],
+  [60, 'Note: Check the leg'],
   [120, 'OK: 60 min reserve'],
 ])('the reserve after a burn of %i kg on a 90 kg leg is "%s"', async (fuelBurnKg, label) => {
   await openLoading({ leg: LEG, fuelBurnKg });
