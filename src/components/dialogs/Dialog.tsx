@@ -10,6 +10,8 @@ import { FieldScrollView } from '../layout/FieldScrollView';
 import { useKeyboardHeight } from '../layout/useKeyboardHeight';
 import { useLayoutClass } from '../layout/useLayoutClass';
 
+const MAX_DIALOG_WIDTH = 480;
+
 interface DialogProps {
   title: string;
   message?: string;
@@ -36,6 +38,8 @@ export function Dialog({
   const keyboardHeight = useKeyboardHeight();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  // On iOS, Paper applies maxWidth to an inner view that it does not centre.
+  const width = Math.min(frame.width - 2 * SPACING.lg, MAX_DIALOG_WIDTH);
   const maxHeight = frame.height - insets.top - insets.bottom - keyboardHeight - 2 * SPACING.md;
   const { isPhoneLandscape, isLargeText } = useLayoutClass();
   const canPinActions = !isLargeText && !(isPhoneLandscape && keyboardHeight > 0);
@@ -60,7 +64,7 @@ export function Dialog({
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Dismiss dialog"
         style={[styles.overlay, { paddingBottom: keyboardHeight + SPACING.md }]}
-        contentContainerStyle={styles.container}
+        contentContainerStyle={[styles.container, { width }]}
       >
         <View
           role="dialog"
@@ -86,7 +90,7 @@ const DIALOG_PADDING = 20;
 
 const styles = StyleSheet.create({
   overlay: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  container: { width: '100%', maxWidth: 480, alignSelf: 'center', borderRadius: RADIUS.panel },
+  container: { alignSelf: 'center', borderRadius: RADIUS.panel },
   dialog: { borderRadius: RADIUS.panel, overflow: 'hidden' },
   content: { padding: DIALOG_PADDING, paddingBottom: SPACING.md, gap: SPACING.md },
   footer: { padding: DIALOG_PADDING, paddingTop: SPACING.sm },

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../lib/theme/metrics';
 import { FONT_FAMILY, TEXT_PRESETS } from '../../lib/theme/typography';
 import {
@@ -47,6 +47,7 @@ export function NumberField({
   const boxStyle = useInputBoxStyle({ isFocused, hasError: Boolean(error) });
   const { sideLabels, unit } = format;
   const signedText = draftText ?? formatNumberInput(value, format);
+  const inputText = sideLabels ? removeSign(signedText) : signedText;
 
   function changeText(text: string): void {
     const input = parseNumberInput(text, format);
@@ -59,6 +60,9 @@ export function NumberField({
     onFocusChange?.(hasFocus);
     if (!hasFocus) {
       setDraft(null);
+    } else if (Platform.OS === 'ios') {
+      // iOS applies selectTextOnFocus only in focus(), which autoFocus does not call.
+      ownInputRef.current?.setSelection(0, inputText.length);
     }
   }
 
@@ -79,10 +83,12 @@ export function NumberField({
             aria-label={frameProps.label}
             accessibilityHint={error ?? `In ${unit.symbol}`}
             keyboardType="decimal-pad"
+            // Without a label, the first fields that iOS mounts have no button above the keypad.
+            inputAccessoryViewButtonLabel={onNext ? 'Next' : 'Done'}
             selectTextOnFocus
             autoFocus={autoFocus}
             placeholder={placeholder}
-            value={sideLabels ? removeSign(signedText) : signedText}
+            value={inputText}
             onChangeText={text =>
               changeText(sideLabels ? applySide(text, signedText, sideLabels) : text)
             }

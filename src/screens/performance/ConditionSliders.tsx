@@ -64,7 +64,12 @@ const ConditionSlider = memo(({ name, value, caption, onEditValue }: ConditionSl
             aria-label={`${label}, ${valueText}`}
             accessibilityHint="Opens the keypad"
             onPress={() => onEditValue(name)}
-            style={[boxStyle, styles.value, isCompact && styles.compactValue]}
+            style={[
+              boxStyle,
+              styles.value,
+              isCompact && styles.compactValue,
+              isLargeText && styles.fullRowValue,
+            ]}
           >
             <Figure preset="value" text={formatValue(value)} unit={format.unit.symbol} />
           </Touchable>
@@ -127,8 +132,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   stepper: { flexDirection: 'row', gap: SPACING.xs },
-  value: { flexGrow: 1, minWidth: 104, justifyContent: 'center' },
+  value: { minWidth: 104, justifyContent: 'center' },
   compactValue: { minWidth: 84 },
+  // Beside the labels, Yoga would let a growing value widen the stepper to the whole row.
+  fullRowValue: { flexGrow: 1 },
   // The slider's touch target is much taller than its track, so it extends behind the headers.
   track: { marginVertical: -SPACING.xs },
 });
