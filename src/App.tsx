@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogHost } from './components/dialogs/DialogHost';
 import { WriteFailureDialog } from './components/dialogs/WriteFailureDialog';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { MessageProvider } from './components/MessageProvider';
@@ -24,14 +25,16 @@ export function App({ services }: { services: Services }) {
         <ServicesContext value={services}>
           <StoreProvider>
             <ThemeProvider>
-              <ErrorBoundary
-                renderFallback={restart => <UnexpectedErrorScreen onRestart={restart} />}
-              >
-                <MessageProvider>
-                  <RootNavigator />
-                </MessageProvider>
-                <WriteFailureDialog />
-              </ErrorBoundary>
+              <DialogHost>
+                <ErrorBoundary
+                  renderFallback={restart => <UnexpectedErrorScreen onRestart={restart} />}
+                >
+                  <MessageProvider>
+                    <RootNavigator />
+                  </MessageProvider>
+                  <WriteFailureDialog />
+                </ErrorBoundary>
+              </DialogHost>
             </ThemeProvider>
           </StoreProvider>
         </ServicesContext>

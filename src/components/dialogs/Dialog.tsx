@@ -9,6 +9,7 @@ import { Button, type ButtonProps } from '../Button';
 import { FieldScrollView } from '../layout/FieldScrollView';
 import { useKeyboardHeight } from '../layout/useKeyboardHeight';
 import { useLayoutClass } from '../layout/useLayoutClass';
+import { useDialogRegistration } from './DialogHost';
 
 const MAX_DIALOG_WIDTH = 480;
 
@@ -44,6 +45,7 @@ export function Dialog({
   const { isPhoneLandscape, isLargeText } = useLayoutClass();
   const canPinActions = !isLargeText && !(isPhoneLandscape && keyboardHeight > 0);
 
+  useDialogRegistration();
   // A field behind the dialog must not keep the keyboard open.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
