@@ -1,6 +1,8 @@
 import { Keyboard, TextInput } from 'react-native';
 
 const KEYBOARD_HEIGHT = '36%';
+/** Lets the tap that moved the focus finish before the layout changes under it. */
+const CLOSE_DELAY_MS = 200;
 
 /**
  * Imitates an on-screen keyboard: while an input has the focus, the app loses the keyboard's height
@@ -29,5 +31,5 @@ export function simulateKeyboard(rootElement: HTMLElement): void {
 
   document.body.style.background = '#9aa3b0';
   document.addEventListener('focusin', updateKeyboard);
-  document.addEventListener('focusout', () => setTimeout(updateKeyboard));
+  document.addEventListener('focusout', () => setTimeout(updateKeyboard, CLOSE_DELAY_MS));
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../src/components/tabRole';
 import { advanceTime } from './renderApp';
 
 /** Presses the last element with role and name, which is the one in a dialog if one is open. */
@@ -9,6 +10,12 @@ export async function pressElement(role, name) {
 
 export function pressButton(name) {
   return pressElement('button', name);
+}
+
+export async function pressTab(name) {
+  const isTab = element => element.props.accessibilityState.selected !== undefined;
+  fireEvent.press(screen.getAllByRole(TAB_ROLE, { name }).find(isTab));
+  await advanceTime();
 }
 
 /** Opens a flight screen from its tile on Home. */

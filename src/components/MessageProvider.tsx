@@ -7,8 +7,8 @@ import { AppText } from './AppText';
 import { useKeyboardHeight } from './layout/useKeyboardHeight';
 
 const MESSAGE_DURATION_MS = 4000;
-/** Clears the bottom bar and a screen's main actions. */
-const BOTTOM_OFFSET = 72;
+/** Clears the bottom bar and the actions pinned above it. */
+const BOTTOM_OFFSET = 136;
 
 const MessageContext = createContext<(text: string) => void>(noop);
 

@@ -3,6 +3,7 @@ import { useColors } from '../lib/theme/ColorsContext';
 import { SPACING } from '../lib/theme/metrics';
 import { AppText } from './AppText';
 import { useLayoutClass } from './layout/useLayoutClass';
+import { TAB_ROLE } from './tabRole';
 import { Touchable } from './Touchable';
 
 interface TabBarProps<Name> {
@@ -26,7 +27,7 @@ export function TabBar<Name extends string>({ names, selectedName, onSelect }: T
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onSelect(name)}
             style={[styles.tab, !isLargeText && styles.equalTab]}

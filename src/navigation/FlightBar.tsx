@@ -10,6 +10,7 @@ import {
 import { Icon } from '../components/Icon';
 import { useKeyboardHeight } from '../components/layout/useKeyboardHeight';
 import { useLayoutClass } from '../components/layout/useLayoutClass';
+import { TAB_ROLE } from '../components/tabRole';
 import { Touchable } from '../components/Touchable';
 import { useColors } from '../lib/theme/ColorsContext';
 
@@ -42,7 +43,7 @@ export const FlightBar = memo(({ screenName, isVertical }: FlightBarProps) => {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={name}
             aria-selected={isSelected}
             onPress={isSelected ? undefined : () => navigation.dispatch(StackActions.replace(name))}

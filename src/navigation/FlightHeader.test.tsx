@@ -6,7 +6,7 @@ import {
   getInput,
   openTile,
   pressButton,
-  pressElement,
+  pressTab,
 } from '../../dev/testing/userActions';
 
 async function openLoading(flightOverrides = {}) {
@@ -34,9 +34,17 @@ test('Save names the reason why the flight stays a draft', async () => {
   expect(screen.getByText('Saved as draft. Hover conditions not confirmed')).toBeOnTheScreen();
 });
 
+test('Save names a red margin that does not block the check', async () => {
+  await openLoading({ fuelBurnKg: 285 });
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Saved, with a warning. Fuel: 5 min left at landing')).toBeOnTheScreen();
+});
+
 test('Save on Performance confirms the conditions', async () => {
   await openLoading({ hasConfirmedConditions: false });
-  await pressElement('tab', 'Performance');
+  await pressTab('Performance');
 
   await pressButton('Save');
 
@@ -46,7 +54,7 @@ test('Save on Performance confirms the conditions', async () => {
 test('Save is refused while an entry on another screen is invalid', async () => {
   await openLoading();
   await enterText('Pilot', '13l0');
-  await pressElement('tab', 'Performance');
+  await pressTab('Performance');
 
   await pressButton('Save');
 

@@ -1,15 +1,15 @@
 import { render, screen } from '@testing-library/react-native';
 import { Circle } from 'react-native-svg';
-import { evaluateCase } from '../../../dev/testing/evaluateCase';
 import { FORWARD_CG_FLIGHT, FORWARD_CG_HELICOPTER } from '../../../dev/samples/forwardCgExample';
+import { evaluateCase } from '../../../dev/testing/evaluateCase';
 import { createEnvelopeChartData } from '../../lib/charts/envelopeChartData';
 import { evaluateFlight } from '../../lib/flight/evaluateFlight';
 import { LIGHT_COLORS } from '../../lib/theme/colors';
 import { ChartGrid } from './ChartGrid';
 import { EnvelopeChart } from './EnvelopeChart';
 
-function createChart({ weightBalance }) {
-  return <EnvelopeChart data={createEnvelopeChartData(weightBalance, 'metric')} height={170} />;
+function createChart(evaluation) {
+  return <EnvelopeChart data={createEnvelopeChartData(evaluation)} height={170} />;
 }
 
 test('a point outside is amber at zero fuel and red at landing', () => {

@@ -8,6 +8,7 @@ import {
   type EnvelopeGeometry,
   type SeriesGeometry,
 } from '../../lib/charts/envelopeGeometry';
+import { createLinePath } from '../../lib/charts/plot';
 import { useColors } from '../../lib/theme/ColorsContext';
 import { ChartFrame } from './ChartFrame';
 import { ChartGrid } from './ChartGrid';
@@ -61,10 +62,21 @@ const StaticLayer = memo(
 
 function EnvelopeDrawing({ geometry }: { geometry: EnvelopeGeometry }) {
   const colors = useColors();
-  const { plot, series, markerLabels } = geometry;
+  const { plot, series, ogeLimit, markerLabels } = geometry;
   return (
     <Svg {...plot.size}>
       <StaticLayer {...geometry} />
+      {ogeLimit && (
+        <>
+          <Path d={createLinePath(ogeLimit.points)} stroke={colors.error} strokeWidth={1.25} />
+          <ChartLabel
+            {...ogeLimit.label.center}
+            text={ogeLimit.label.text}
+            color="error"
+            haloColor="surface"
+          />
+        </>
+      )}
       {series.map(({ kind, limitLabel }) => (
         <ChartLabel key={kind} {...limitLabel.center} text={limitLabel.text} haloColor="surface" />
       ))}

@@ -25,6 +25,8 @@ export interface NumberFieldProps extends FieldLayoutProps, FieldSequenceProps {
   /** Called on every keystroke. The caller must pass invalid text back through value. */
   onChange: (input: NumberInput) => void;
   onFocusChange?: (isFocused: boolean) => void;
+  /** Called by the keyboard's Done key. */
+  onDone?: () => void;
   placeholder?: string;
   autoFocus?: boolean;
 }
@@ -34,6 +36,7 @@ export function NumberField({
   value,
   onChange,
   onFocusChange,
+  onDone,
   placeholder = format.emptyValue === 0 ? '0' : undefined,
   autoFocus,
   inputRef,
@@ -93,6 +96,7 @@ export function NumberField({
               changeText(sideLabels ? applySide(text, signedText, sideLabels) : text)
             }
             onNext={onNext}
+            onSubmitEditing={onNext ?? onDone}
             onFocus={() => changeFocus(true)}
             onBlur={() => changeFocus(false)}
             style={[styles.input, signedText === '' && styles.emptyInput]}

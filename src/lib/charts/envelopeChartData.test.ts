@@ -12,7 +12,7 @@ const LIFT = {
 };
 
 function createData(flightCase) {
-  return createEnvelopeChartData(evaluateCase(flightCase).weightBalance, 'metric');
+  return createEnvelopeChartData(evaluateCase(flightCase));
 }
 
 test('the summary gives the attached and the released point', () => {
@@ -32,4 +32,13 @@ test('the data is unchanged by being stored and read back', () => {
   const data = createData(LIFT);
 
   expect(envelopeChartDataSchema.parse(JSON.parse(JSON.stringify(data)))).toEqual(data);
+});
+
+test('an attached weight above the OGE limit is outside', () => {
+  // 2,585 kg at take-off and 2,435 kg at landing, against a table node of 2,558 kg.
+  const data = createEnvelopeChartData(
+    evaluateCase({ helicopter: SWING_HOOK, hookLoadKg: 1000, pressureAltitudeFt: 5000, oatC: 20 }),
+  );
+
+  expect(data.series[0].points.map(point => point.isInside)).toEqual([false, true, true]);
 });

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { unitsSchema, type Units } from '../records/fieldSchemas';
+import type { FlightEvaluation } from '../flight/evaluateFlight';
+import { getLoadCases, type LoadCase } from '../flight/loadCases';
+import { unitsSchema } from '../records/fieldSchemas';
 import { formatArm, formatWeight } from '../units/format';
-import type { WeightBalance } from '../weightBalance/calculateWeightBalance';
-import type { LoadProfile } from '../weightBalance/loadProfile';
+import { isAbove } from '../units/rounding';
 import { isInsideEnvelope } from '../weightBalance/loadState';
 
 export const FUEL_STATES = ['takeoff', 'landing', 'zeroFuel'] as const;
@@ -29,12 +30,17 @@ const seriesSchema = z.object({
 export const envelopeChartDataSchema = z.object({
   units: unitsSchema,
   series: z.array(seriesSchema),
+  /** Set when the OGE limit is the maximum weight with a hook load attached. */
+  ogeLimitKg: z.number().optional(),
 });
 
 export type EnvelopeSeries = z.infer<typeof seriesSchema>;
 export type EnvelopeChartData = z.infer<typeof envelopeChartDataSchema>;
 
-function createSeries(kind: EnvelopeSeries['kind'], profile: LoadProfile): EnvelopeSeries {
+function createSeries(
+  kind: EnvelopeSeries['kind'],
+  { profile, maxWeightKg }: LoadCase,
+): EnvelopeSeries {
   return {
     kind,
     maxWeightKg: profile.envelope.maxWeightKg,
@@ -45,20 +51,24 @@ function createSeries(kind: EnvelopeSeries['kind'], profile: LoadProfile): Envel
         fuelState,
         weightKg: state.weightKg,
         armM: state.cgLongM,
-        isInside: isInsideEnvelope(state),
+        isInside: isInsideEnvelope(state) && !isAbove(state.weightKg, maxWeightKg),
       };
     }),
   };
 }
 
-export function createEnvelopeChartData(
-  { internal, attached }: WeightBalance,
-  units: Units,
-): EnvelopeChartData {
-  const series = attached
-    ? [createSeries('attached', attached), createSeries('released', internal)]
-    : [createSeries('internal', internal)];
-  return { units, series };
+export function createEnvelopeChartData(evaluation: FlightEvaluation): EnvelopeChartData {
+  const { units } = evaluation.helicopter;
+  const { internal, attached } = getLoadCases(evaluation);
+  if (!attached) {
+    return { units, series: [createSeries('internal', internal)] };
+  }
+  const isOgeLimiting = attached.maxWeightKg < attached.profile.envelope.maxWeightKg;
+  return {
+    units,
+    series: [createSeries('attached', attached), createSeries('released', internal)],
+    ogeLimitKg: isOgeLimiting ? attached.maxWeightKg : undefined,
+  };
 }
 
 /** Returns the graph in words, for screen readers. */

@@ -8,8 +8,7 @@ import { estimateTextSize } from './positionLabels';
 const HOOK_LOADING = { helicopter: SWING_HOOK, hookLoadKg: 750 };
 
 function createGeometry(flightCase, size = { width: 326, height: 170 }) {
-  const { helicopter, weightBalance } = evaluateCase(flightCase);
-  const data = createEnvelopeChartData(weightBalance, helicopter.units);
+  const data = createEnvelopeChartData(evaluateCase(flightCase));
   return createEnvelopeGeometry(data, size);
 }
 

@@ -52,6 +52,11 @@ export interface SeriesGeometry {
   limitLabel: { text: string; center: Point };
 }
 
+interface LimitLine {
+  points: Point[];
+  label: SeriesGeometry['limitLabel'];
+}
+
 type MarkerLabel = LabelRequest & { anchor: EnvelopeMarker };
 type PositionedLabel = MarkerLabel & LabelPosition;
 
@@ -61,6 +66,7 @@ export interface EnvelopeGeometry {
   xTicks: Tick[];
   yTicks: Tick[];
   series: SeriesGeometry[];
+  ogeLimit: LimitLine | null;
   markerLabels: PositionedLabel[];
 }
 
@@ -94,6 +100,26 @@ function getLimitLabelCenter(
   };
 }
 
+/** The label sits at the left end, forward of both envelopes. */
+function createOgeLimitLine(
+  { ogeLimitKg, units }: EnvelopeChartData,
+  { area, yScale }: Plot,
+): LimitLine | null {
+  if (ogeLimitKg === undefined) {
+    return null;
+  }
+  const y = Math.min(yScale(ogeLimitKg / DISPLAY_UNITS[units].weight.factor), area.bottom);
+  const text = 'OGE limit';
+  const { width } = estimateTextSize(text, POINT_LABEL_FONT_SIZE);
+  return {
+    points: [
+      { x: area.left, y },
+      { x: area.right, y },
+    ],
+    label: { text, center: { x: area.left + width / 2, y: y - LIMIT_LABEL_OFFSET } },
+  };
+}
+
 function getLabelBox({ text, center }: { text: string; center: Point }): Box {
   return createBox(center, estimateTextSize(text, POINT_LABEL_FONT_SIZE));
 }
@@ -124,14 +150,17 @@ function isLeaderObstructed(label: PositionedLabel, labels: PositionedLabel[]): 
 }
 
 /** The zero-fuel label is left out where it would seem to belong to another marker. */
-function positionMarkerLabels(series: SeriesGeometry[], plot: Plot): PositionedLabel[] {
+function positionMarkerLabels(
+  series: SeriesGeometry[],
+  ogeLimit: LimitLine | null,
+  plot: Plot,
+): PositionedLabel[] {
   const labels = positionLabels(series.flatMap(listMarkerLabels), {
     fontSize: POINT_LABEL_FONT_SIZE,
     bounds: plot.area,
-    polylines: series.flatMap(({ outline, markers }) => [
-      [...outline, ...outline.slice(0, 1)],
-      markers,
-    ]),
+    polylines: series
+      .flatMap(({ outline, markers }) => [[...outline, ...outline.slice(0, 1)], markers])
+      .concat([ogeLimit?.points ?? []]),
     reservedBoxes: series.map(({ limitLabel }) => getLabelBox(limitLabel)),
   });
   return labels.filter(
@@ -179,6 +208,7 @@ export function createEnvelopeGeometry(data: EnvelopeChartData, size: Size): Env
     };
   });
 
+  const ogeLimit = createOgeLimitLine(data, plot);
   const armDecimalCount = data.units === 'metric' ? 2 : 0;
   return {
     plot,
@@ -189,6 +219,7 @@ export function createEnvelopeGeometry(data: EnvelopeChartData, size: Size): Env
     ),
     yTicks: createTicks(plot.yScale, MIN_TICK_SPACING.y, value => formatNumber(value)),
     series,
-    markerLabels: positionMarkerLabels(series, plot),
+    ogeLimit,
+    markerLabels: positionMarkerLabels(series, ogeLimit, plot),
   };
 }

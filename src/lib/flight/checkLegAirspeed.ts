@@ -20,5 +20,10 @@ export function checkLegAirspeed({ leg, oatC, hookLoadKg }: Flight): Finding[] {
   }
   const limitName = hookLoadKg > 0 ? 'VNE with a hook load' : 'VNE';
   const limit = `${formatNumber(maxTasKt, 0, 'down')} kt TAS at ${formatAltitude(leg.cruiseAltitudeFt)}`;
-  return [createCaution('legAboveVne', `The leg's TAS is above ${limitName}: ${limit}`)];
+  return [
+    createCaution(
+      'legAboveVne',
+      `TAS ${formatNumber(leg.tasKt)} kt is above ${limitName}, which is ${limit}`,
+    ),
+  ];
 }

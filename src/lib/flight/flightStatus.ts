@@ -29,13 +29,16 @@ export function checkFlight(helicopter: Helicopter, flight: Flight): Flight {
   };
 }
 
-/** Words the outcome of a save, with the first reason why the check did not pass. */
+/** Words the outcome of a save, with the first reason why the check did not pass, or a red margin. */
 export function describeCheckResult(helicopter: Helicopter, savedFlight: Flight): string {
   if (savedFlight.status === 'sent') {
     return 'No edits since the manifest was sent';
   }
-  const blockingNotice = getLimitNotices(evaluateFlight(helicopter, savedFlight)).find(
-    isBlockingCheck,
-  );
-  return blockingNotice ? `Saved as draft. ${blockingNotice.message}` : 'Saved and checked';
+  const notices = getLimitNotices(evaluateFlight(helicopter, savedFlight));
+  const blockingNotice = notices.find(isBlockingCheck);
+  if (blockingNotice) {
+    return `Saved as draft. ${blockingNotice.message}`;
+  }
+  const redMargin = notices.find(({ status }) => status === 'exceeded');
+  return redMargin ? `Saved, with a warning. ${redMargin.message}` : 'Saved and checked';
 }

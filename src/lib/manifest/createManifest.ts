@@ -63,7 +63,7 @@ export function createManifest(evaluation: FlightEvaluation, preparedAt: Date): 
     loads: createLoadRows(evaluation),
     equipment: groupUnchangedEquipment(weightBalance),
     states: createStateRows(evaluation),
-    envelopeChart: createEnvelopeChartData(weightBalance, helicopter.units),
+    envelopeChart: createEnvelopeChartData(evaluation),
     ...createPerformanceSections(evaluation),
     leg: createLegEntries(evaluation),
     source: describeSource(helicopter),

@@ -38,6 +38,8 @@ export const flightSchema = z.object({
   hookLoadKg: weightSchema,
   fuelTakeoffKg: weightSchema,
   fuelBurnKg: weightSchema,
+  /** Set when the burn was entered as a time. Each edit then recalculates fuelBurnKg from it. */
+  fuelBurnMin: z.number().nonnegative().nullable(),
   pressureAltitudeFt: createRangeSchema(PRESSURE_ALTITUDE_RANGE_FT),
   oatC: createRangeSchema(OAT_RANGE_C),
   hasConfirmedConditions: z.boolean(),
@@ -71,6 +73,7 @@ export const FLIGHT_DEFAULTS = {
   hookLoadKg: 0,
   fuelTakeoffKg: 0,
   fuelBurnKg: 0,
+  fuelBurnMin: null,
   pressureAltitudeFt: 0,
   oatC: 15,
   hasConfirmedConditions: false,

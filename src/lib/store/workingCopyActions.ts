@@ -1,8 +1,9 @@
 import { isEqual, omit } from 'es-toolkit';
+import { applyFlightChanges } from '../flight/applyFlightChanges';
 import type { Flight } from '../records/flight';
 import { EMPTY_WORKING_COPY, type InvalidEntries, type InvalidEntry } from '../records/workingCopy';
 import type { AppStore } from './appStore';
-import { selectActiveFlight } from './selectors';
+import { selectActiveFlight, selectActiveHelicopter } from './selectors';
 
 export type FlightChanges = Partial<Flight> | ((flight: Flight) => Partial<Flight>);
 
@@ -13,13 +14,15 @@ function updateWorkingCopy(
 ): void {
   const state = store.getState();
   const flight = selectActiveFlight(state);
-  if (!flight) {
+  const helicopter = selectActiveHelicopter(state);
+  if (!helicopter || !flight) {
     throw new Error('updateWorkingCopy requires an active flight');
   }
-  const editedFlight = {
-    ...flight,
-    ...(typeof changes === 'function' ? changes(flight) : changes),
-  };
+  const editedFlight = applyFlightChanges(
+    helicopter,
+    flight,
+    typeof changes === 'function' ? changes(flight) : changes,
+  );
   if (
     !isEqual(editedFlight, flight) ||
     !isEqual(invalidEntries, state.workingCopy.invalidEntries)

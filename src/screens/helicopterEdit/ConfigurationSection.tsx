@@ -23,7 +23,7 @@ export function ConfigurationSection({ control, units }: HelicopterSectionProps)
     }
     return frontSeatLayout === 'dual'
       ? 'No hook load is allowed with the dual front seat.'
-      : `Carries up to ${formatWeight(getHookLimitKg(cargoHook, units), units)}.`;
+      : `Carries up to ${formatWeight(getHookLimitKg(cargoHook, units), units)}. If it is not in the weighing, add its own weight as equipment.`;
   }
 
   return (

@@ -4,6 +4,7 @@ import { SURVEY_FLIGHT, SURVEY_HELICOPTER } from '../../../dev/samples/sampleFle
 import { SWING_HOOK } from '../../../dev/testing/evaluateCase';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { enterText, getInput, openTile, pressButton } from '../../../dev/testing/userActions';
+import { TAB_ROLE } from '../../components/tabRole';
 
 const renderHome = flightOverrides =>
   renderApp({ helicopters: [buildHelicopter()], flights: [buildFlight(flightOverrides)] });
@@ -75,7 +76,7 @@ test('a tile starts a flight when none is active', async () => {
 
   await openTile('Performance');
 
-  expect(screen.getByRole('tab', { name: 'Performance' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Performance' })).toBeSelected();
 });
 
 test('the flight can be renamed', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildLoads } from '../../../dev/samples/buildRecords';
-import { SWING_HOOK } from '../../../dev/testing/evaluateCase';
 import { SURVEY_HELICOPTER } from '../../../dev/samples/sampleFleet';
+import { SWING_HOOK } from '../../../dev/testing/evaluateCase';
 import { openLoading, withinTotals } from '../../../dev/testing/loadingScreen';
 import { enterText, getInput, pressButton, pressElement } from '../../../dev/testing/userActions';
 import { LIGHT_COLORS } from '../../lib/theme/colors';
@@ -65,8 +65,14 @@ describe('a hook load of 900 kg at 6,000 ft and +20 °C', () => {
   ])('shows "%s" inside the envelope', async (label, expectedWeight, expectedCg) => {
     await openLoading(LIFT, HELICOPTER);
 
-    expect(withinTotals(label).getByText(expectedWeight)).not.toHaveStyle(ERROR_STYLE);
+    expect(withinTotals(label).getByText(expectedWeight)).toBeOnTheScreen();
     expect(withinTotals(label).getByText(expectedCg)).not.toHaveStyle(ERROR_STYLE);
+  });
+
+  test('shows the attached weight in red, since it is above the OGE limit', async () => {
+    await openLoading(LIFT, HELICOPTER);
+
+    expect(withinTotals('Take-off, attached').getByText('2,485 kg')).toHaveStyle(ERROR_STYLE);
   });
 
   test('is 21 kg over the OGE limit, and Max gives 879 kg', async () => {

@@ -4,10 +4,11 @@ import { useFlightSwitch } from '../../components/flight/useFlightSwitch';
 import { createNextRotation } from '../../lib/flight/nextRotation';
 import type { Flight } from '../../lib/records/flight';
 import { addFlight } from '../../lib/store/flightActions';
-import { useAppStore } from '../../lib/store/useAppStore';
+import { useAppState, useAppStore } from '../../lib/store/useAppStore';
 import { useFlightEvaluation } from '../../lib/store/useFlightEvaluation';
 import { editActiveFlight } from '../../lib/store/workingCopyActions';
-import { formatWeight } from '../../lib/units/format';
+import { formatQuantity } from '../../lib/units/format';
+import { getFuelUnits } from '../../lib/weightBalance/fuelUnits';
 import { FUEL_FIELD_ID } from './fieldIds';
 
 export interface RotationActions {
@@ -20,6 +21,7 @@ export interface RotationActions {
 export function useNextRotation(): RotationActions & { unsavedEditsDialog: ReactNode } {
   const store = useAppStore();
   const { helicopter, flight } = useFlightEvaluation();
+  const fuelMeasure = useAppState(state => state.settings.fuelMeasure);
   const { requestSwitch, unsavedEditsDialog } = useFlightSwitch();
   const [rotation, setRotation] = useState<{ previous: Flight; next: Flight } | null>(null);
 
@@ -42,7 +44,7 @@ export function useNextRotation(): RotationActions & { unsavedEditsDialog: React
       return null;
     }
     return {
-      label: `Refuel to ${formatWeight(fuelTakeoffKg, helicopter.units)}`,
+      label: `Refuel to ${formatQuantity(fuelTakeoffKg, getFuelUnits(helicopter)[fuelMeasure], 'down')}`,
       onPress: () => editActiveFlight(store, { fuelTakeoffKg }, [FUEL_FIELD_ID]),
     };
   }

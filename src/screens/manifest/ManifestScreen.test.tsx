@@ -6,7 +6,7 @@ import {
 } from '../../../dev/samples/buildRecords';
 import { buildSentManifest } from '../../../dev/samples/buildSentManifest';
 import { completeSend, openManifest } from '../../../dev/testing/manifestActions';
-import { enterText, pressButton, pressElement } from '../../../dev/testing/userActions';
+import { enterText, pressButton, pressTab } from '../../../dev/testing/userActions';
 import { encodeRecord } from '../../lib/storage/recordCodec';
 import { getSentManifestKey } from '../../lib/storage/sentManifestKeys';
 
@@ -30,10 +30,10 @@ test('one tap confirms the conditions', async () => {
 
 test('an invalid entry replaces the figures and Send', async () => {
   await openManifest();
-  await pressElement('tab', 'Loading');
+  await pressTab('Loading');
   await enterText('Pilot', '8o');
 
-  await pressElement('tab', 'Manifest');
+  await pressTab('Manifest');
 
   expect(screen.getByText('Correct this to see the manifest')).toBeOnTheScreen();
   expect(screen.queryByText('In limits')).toBeNull();

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { buildFlight } from '../../../dev/samples/buildRecords';
 import { completeSend, openManifest } from '../../../dev/testing/manifestActions';
 import { advanceTime, relaunchApp } from '../../../dev/testing/renderApp';
-import { enterText, openTile, pressButton, pressElement } from '../../../dev/testing/userActions';
+import { enterText, openTile, pressButton, pressTab } from '../../../dev/testing/userActions';
 import { PDF_TIMEOUT_MS } from '../../lib/export/writeAttachments';
 
 async function pressSend(fakeOptions, storedData = {}) {
@@ -165,13 +165,13 @@ if (Platform.OS === 'ios') {
 
     test('an edit made while it is open keeps the flight a draft, and the send is stored', async () => {
       const { mail } = await pressSend({ mail: 'hang' });
-      await pressElement('tab', 'Loading');
+      await pressTab('Loading');
       await enterText('Pilot', '90');
 
       mail.closeComposer('sent');
       await advanceTime();
 
-      await pressElement('tab', 'Manifest');
+      await pressTab('Manifest');
       expect(screen.getByText('Draft')).toBeOnTheScreen();
       expect(screen.getByText('Sent manifests')).toBeOnTheScreen();
     });

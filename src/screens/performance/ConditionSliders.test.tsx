@@ -7,7 +7,7 @@ import {
   openPerformance,
 } from '../../../dev/testing/performanceActions';
 import { advanceTime } from '../../../dev/testing/renderApp';
-import { enterText, pressButton, pressElement } from '../../../dev/testing/userActions';
+import { enterText, pressButton, pressElement, pressTab } from '../../../dev/testing/userActions';
 
 describe('sliders', () => {
   test('the − and + buttons move by one step', async () => {
@@ -46,7 +46,7 @@ describe('sliders', () => {
     await fireSliderEvent('OAT', 'slidingStart', 15);
     await fireSliderEvent('OAT', 'valueChange', 20);
 
-    await pressElement('tab', 'Loading');
+    await pressTab('Loading');
     await advanceTime();
 
     expect(storage.writtenKeys).toHaveLength(1);

@@ -44,6 +44,7 @@ export function ConditionValueDialog({ name, initialValue, onClose }: ConditionV
         format={format}
         value={input}
         onChange={setInput}
+        onDone={submitValue}
         hint={isRounded ? `Rounded up to ${formatCondition(name, sliderValue)}` : undefined}
       />
     </FormDialog>

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildLeg, buildLoads } from '../../../dev/samples/buildRecords';
 import { MANUAL_LOADING, SWING_HOOK } from '../../../dev/testing/evaluateCase';
 import { getResultCard, openPerformance } from '../../../dev/testing/performanceActions';
-import { enterText, getInput, pressButton, pressElement } from '../../../dev/testing/userActions';
+import {
+  enterText,
+  getInput,
+  pressButton,
+  pressElement,
+  pressTab,
+} from '../../../dev/testing/userActions';
 
 /** The manual's loading example, 2,152 kg, where the OGE chart gives 2,105 kg. */
 const HIGH_SITE = {
@@ -65,7 +71,7 @@ describe('results', () => {
     async tabName => {
       await openPerformance({ flight: { stations: buildLoads({ frontLeft: 85 }) } });
 
-      await pressElement('tab', tabName);
+      await pressTab(tabName);
 
       expect(screen.getByTestId('limit-summary')).toHaveTextContent(/No pilot on board/);
     },
@@ -150,7 +156,7 @@ describe('while an entry is invalid', () => {
   test.each(['OGE ceiling', 'Hover chart'])(
     'the %s tab names it and has no graph',
     async tabName => {
-      await pressElement('tab', tabName);
+      await pressTab(tabName);
 
       expect(screen.getByText('Time to hover point: This is not a number')).toBeOnTheScreen();
       expect(screen.queryByRole('img')).toBeNull();

@@ -11,6 +11,7 @@ import {
   type ResultDescription,
   type ResultName,
 } from '../../lib/flight/describeResults';
+import type { FlightEvaluation } from '../../lib/flight/evaluateFlight';
 import { getHoverWeights } from '../../lib/flight/evaluateHover';
 import { selectHasInvalidEntry } from '../../lib/store/selectors';
 import { useAppState } from '../../lib/store/useAppStore';
@@ -58,6 +59,14 @@ function summarizeStatuses(descriptions: Record<ResultName, ResultDescription>):
   return labels.length > 0 ? labels.join('. ') : 'All six margins are OK';
 }
 
+function describeIntake({ helicopter: { airIntake }, flight }: FlightEvaluation): string {
+  const label = AIR_INTAKE_LABELS[airIntake];
+  if (airIntake === 'standard') {
+    return label;
+  }
+  return `${label} ${flight.isSandFilterOperating ? 'operating' : 'not operating'}`;
+}
+
 export function ResultsTab() {
   const evaluation = useFlightEvaluation();
   const hasInvalidEntry = useAppState(selectHasInvalidEntry);
@@ -88,7 +97,7 @@ export function ResultsTab() {
       </View>
       <Footnote
         icon="book-open-outline"
-        text={`${FLIGHT_MANUAL.title}, ${FLIGHT_MANUAL.shortRevision} · ${AIR_INTAKE_LABELS[evaluation.helicopter.airIntake]} · Hover in no wind, heating off`}
+        text={`${FLIGHT_MANUAL.title}, ${FLIGHT_MANUAL.shortRevision} · ${describeIntake(evaluation)} · Hover in no wind, heating off`}
       />
       {!hasInvalidEntry && <SpeedsCard />}
       {openResultName && (

@@ -6,7 +6,7 @@ import {
   openPerformance,
 } from '../../../dev/testing/performanceActions';
 import { advanceTime } from '../../../dev/testing/renderApp';
-import { pressButton, pressElement } from '../../../dev/testing/userActions';
+import { pressButton, pressElement, pressTab } from '../../../dev/testing/userActions';
 import * as chartLayerModule from '../../components/charts/ChartLayer';
 import * as flightTilesModule from '../home/FlightTiles';
 
@@ -15,7 +15,7 @@ const BEYOND_BOTTOM_RIGHT = { x: 2000, y: 2000 };
 
 async function openTab(tabName, options = {}) {
   const services = await openPerformance(options);
-  await pressElement('tab', tabName);
+  await pressTab(tabName);
   return services;
 }
 
@@ -93,7 +93,7 @@ test.each([
   await openTab(tabName, { flight: { hasConfirmedConditions: false } });
 
   await setConditions();
-  await pressElement('tab', 'Results');
+  await pressTab('Results');
 
   expect(screen.queryByRole('button', { name: /^Confirm / })).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { getSliderValues, openPerformance } from '../../../dev/testing/performanceActions';
 import { advanceTime } from '../../../dev/testing/renderApp';
-import { pressButton, pressElement } from '../../../dev/testing/userActions';
+import { pressButton, pressTab } from '../../../dev/testing/userActions';
 
 const BUTTON_NAME = 'Fill from forecast';
 const INITIAL_VALUES = '0 ft, +15 °C';
@@ -125,9 +125,9 @@ test('a reply does not replace conditions that were set in the meantime', async 
 test('a reply after the screen has closed is ignored', async () => {
   await requestDelayedForecast(5000);
 
-  await pressElement('tab', 'Loading');
+  await pressTab('Loading');
   await advanceTime(5000);
-  await pressElement('tab', 'Performance');
+  await pressTab('Performance');
 
   expect(getSliderValues()).toBe(INITIAL_VALUES);
 });

@@ -72,6 +72,14 @@ function renderSeries(series: SeriesGeometry): Markup {
   `;
 }
 
+function renderOgeLimit({ ogeLimit }: EnvelopeGeometry): Markup | null {
+  return (
+    ogeLimit &&
+    html`<path d="${createLinePath(ogeLimit.points)}" stroke="${ink}" />
+      ${renderLabel(ogeLimit.label.text, ogeLimit.label.center)}`
+  );
+}
+
 function renderMarkerLabels({ markerLabels }: EnvelopeGeometry): Markup[] {
   return markerLabels.map(
     ({ text, anchor, center, leaderEnd }) => html`
@@ -94,7 +102,8 @@ export function renderEnvelopeSvg(data: EnvelopeChartData, { width, height }: Si
       text-anchor="middle"
       overflow="visible"
     >
-      ${renderGrid(geometry)} ${renderMarkerLabels(geometry)} ${geometry.series.map(renderSeries)}
+      ${renderGrid(geometry)} ${renderOgeLimit(geometry)} ${renderMarkerLabels(geometry)}
+      ${geometry.series.map(renderSeries)}
     </svg>
   `;
 }

@@ -4,7 +4,7 @@ import { FAKE_DELAY_MS } from '../../../../dev/fakes/behavior';
 import { buildLeg } from '../../../../dev/samples/buildRecords';
 import { openE6b, renderE6b, tapMap } from '../../../../dev/testing/mapActions';
 import { advanceTime, relaunchApp } from '../../../../dev/testing/renderApp';
-import { pressButton, pressElement } from '../../../../dev/testing/userActions';
+import { pressButton, pressTab } from '../../../../dev/testing/userActions';
 
 const SION_DEPARTURE = "Departure, N46°13.18' E007°19.61'";
 
@@ -78,7 +78,7 @@ test('a late position is dropped after the pilot has left the E6B', async () => 
   await renderE6b({ fakeOptions: { location: 'delay' } });
   await pressButton('Use my position');
 
-  await pressElement('tab', 'Loading');
+  await pressTab('Loading');
   await advanceTime(FAKE_DELAY_MS);
 
   expect(screen.queryByLabelText('Discard edits')).toBeNull();

@@ -48,7 +48,10 @@ export function BurnRow({ legFuelAction, ...fieldLinks }: BurnRowProps) {
       label="Planned burn"
       caption={describeBurn()}
       value={flight.fuelBurnKg}
-      getChanges={burnKg => ({ fuelBurnKg: burnKg ?? 0 })}
+      getChanges={burnKg => ({
+        fuelBurnKg: burnKg ?? 0,
+        fuelBurnMin: burnKg && unit === minutes ? burnKg / unit.factor : null,
+      })}
       options={options}
       unit={unit}
       onMeasureChange={burnMeasure =>

@@ -25,7 +25,7 @@ export function TakeoffFuelRow({ refuelAction, ...fieldLinks }: TakeoffFuelRowPr
   const options = MEASURES.map(measure => ({ value: measure, unit: fuelUnits[measure] }));
   const conversions = options
     .filter(option => option.unit !== unit)
-    .map(option => formatQuantity(flight.fuelTakeoffKg, option.unit));
+    .map(option => formatQuantity(flight.fuelTakeoffKg, option.unit, 'down'));
 
   return (
     <FuelField

@@ -24,7 +24,11 @@ function getNextStep(
 ): PromptContent | null {
   if (refuelAction) {
     const title = `Fuel left: ${formatWeight(flight.fuelTakeoffKg, helicopter.units, 'down')}`;
-    return { title, lines: ['Check the gauge'], action: refuelAction };
+    return {
+      title,
+      lines: ['Check the gauge, and re-enter any ballast still aboard'],
+      action: refuelAction,
+    };
   }
   if (legFuelAction) {
     return { title: 'The leg needs a larger burn', action: legFuelAction };

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button, type ButtonProps } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -26,14 +27,16 @@ export function Prompt({
   onDismiss,
 }: PromptContent & { onDismiss?: () => void }) {
   const { fontScale } = useLayoutClass();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <BottomPanel>
       <View style={styles.row}>
         <View style={styles.content}>
-          <View
-            aria-live="polite"
-            style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
-          >
+          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <AppText preset="label">{title}</AppText>
             {lines.map(line => (
               <AppText key={line} preset="caption">

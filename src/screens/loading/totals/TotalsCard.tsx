@@ -31,7 +31,7 @@ export function TotalsCard() {
   const { isWide, isPhoneLandscape, isLargeText } = useLayoutClass();
   const { units } = helicopter;
   const { internal, attached } = getLoadCases(evaluation);
-  const chartData = createEnvelopeChartData(weightBalance, units);
+  const chartData = createEnvelopeChartData(evaluation);
   const chartHeight = CHART_HEIGHTS[isWide && !isPhoneLandscape ? 'tablet' : 'phone'];
 
   const renderTotals = (
