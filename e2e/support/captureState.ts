@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+import { findLayoutDefects } from './findLayoutDefects';
 import { test } from './preview';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -13,7 +15,8 @@ const VIEWPORTS = {
 
 /**
  * Declares a test that reaches a state with prepareState(page), then saves it in light and dark for
- * each viewport, as build/screenshots/<viewport>-<scheme>/<stateName>.png.
+ * each viewport, as build/screenshots/<viewport>-<scheme>/<stateName>.png. It fails on a
+ * layout defect.
  */
 export function captureState(stateName, prepareState) {
   test(stateName, async ({ page }, { project }) => {
@@ -30,6 +33,7 @@ export function captureState(stateName, prepareState) {
           path: `${OUTPUT_DIRECTORY}/${viewportName}-${colorScheme}/${stateName}.png`,
         });
       }
+      expect.soft(await page.evaluate(findLayoutDefects), viewportName).toEqual([]);
     }
   });
 }

@@ -10,13 +10,28 @@ export interface AppTextProps extends TextProps {
 
 const presetStyles = StyleSheet.create(TEXT_PRESETS);
 
-export function AppText({ preset = 'body', color = 'text', style, ...textProps }: AppTextProps) {
+const SPACE_BEFORE_UNIT_PATTERN = /(\d) (?=°|%|(?:kg|lb|ft|mm|m|in|kt|min|NM|L)\b)/g;
+
+/** Keeps a line from breaking between a number and its unit. */
+function joinUnits(text: string): string {
+  return text.replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00a0');
+}
+
+export function AppText({
+  preset = 'body',
+  color = 'text',
+  style,
+  children,
+  ...textProps
+}: AppTextProps) {
   const colors = useColors();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[presetStyles[preset], { color: colors[color] }, style]}
-    />
+    >
+      {typeof children === 'string' ? joinUnits(children) : children}
+    </Text>
   );
 }

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import {
   createContext,
   useCallback,
+  useEffect,
   useRef,
   type ComponentRef,
   type PropsWithChildren,
@@ -54,6 +55,11 @@ export function FieldScrollView({
     },
     [revealFocusedField],
   );
+
+  // A panel or dialog that ends exactly at a row would otherwise give no sign that it scrolls.
+  useEffect(() => {
+    scrollViewRef.current?.flashScrollIndicators();
+  }, []);
 
   return (
     <ScrollView

@@ -24,7 +24,7 @@ export function LimitSummaryBanner({
   actions = [],
 }: LimitSummaryBannerProps) {
   const [isListOpen, setIsListOpen] = useState(false);
-  const { isLargeText } = useLayoutClass();
+  const { isNarrow, isLargeText } = useLayoutClass();
   const secondLine = headline.status === 'exceeded' ? undefined : notices[0];
   const closeList = () => setIsListOpen(false);
 
@@ -37,7 +37,7 @@ export function LimitSummaryBanner({
         accessibilityHint="Lists every warning and caution"
         onPress={() => setIsListOpen(true)}
       >
-        <StatusBanner {...headline} size={isLargeText ? 'compact' : 'regular'} />
+        <StatusBanner {...headline} size={isNarrow || isLargeText ? 'compact' : 'regular'} />
         {secondLine && (
           <StatusBanner
             status={secondLine.status}

@@ -3,6 +3,7 @@ import { DisclaimerCard } from '../../components/DisclaimerCard';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { useLayoutClass } from '../../components/layout/useLayoutClass';
 import { Section } from '../../components/Section';
 import { APP_VERSION } from '../../lib/appInfo';
 import { runWithRetry } from '../../lib/store/runWithRetry';
@@ -11,6 +12,7 @@ import { useAppState, useAppStore } from '../../lib/store/useAppStore';
 
 export function DisclaimerScreen() {
   const store = useAppStore();
+  const { isPhoneLandscape } = useLayoutClass();
   const isAfterUpdate = useAppState(state => state.settings.disclaimerAcceptedVersion !== '');
 
   function acceptDisclaimer(): void {
@@ -20,7 +22,7 @@ export function DisclaimerScreen() {
   return (
     <Screen>
       <ScrollContent>
-        <BrandCard />
+        {!isPhoneLandscape && <BrandCard />}
         <Section
           title={
             isAfterUpdate

@@ -32,7 +32,7 @@ interface TileProps {
 
 function Tile({ screenName, summary: { figure, caption, status }, onPress }: TileProps) {
   const colors = useColors();
-  const { isLargeText } = useLayoutClass();
+  const { isPhoneLandscape, isLargeText } = useLayoutClass();
   const accessibilityLabel = compact([
     screenName,
     figure && `${figure.text} ${figure.unit}`,
@@ -45,6 +45,7 @@ function Tile({ screenName, summary: { figure, caption, status }, onPress }: Til
       onPress={onPress}
       style={[
         styles.tile,
+        isPhoneLandscape && styles.singleRowTile,
         isLargeText && styles.fullWidthTile,
         { backgroundColor: colors.surface },
       ]}
@@ -96,6 +97,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     borderRadius: RADIUS.card,
   },
+  singleRowTile: { flexBasis: 136 },
   fullWidthTile: { flexBasis: '100%' },
   titleRow: {
     flexDirection: 'row',

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { useLayoutClass } from '../../components/layout/useLayoutClass';
 import { LinkRow } from '../../components/LinkRow';
 import { RowGroup } from '../../components/RowGroup';
 import { UnreadableRecordsNotice } from '../../components/UnreadableRecordsNotice';
@@ -30,6 +31,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const helicopterCount = useAppState(state => state.helicopters.length);
   const flightCount = useAppState(state => state.flightCount);
   const evaluation = useActiveEvaluation();
+  const { isPhoneLandscape } = useLayoutClass();
   const { requestSwitch, unsavedEditsDialog } = useFlightSwitch();
 
   function openNewFlight(screenName: FlightScreenName): void {
@@ -57,6 +59,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     variant: 'primary',
     onPress: () => openNewFlight('Loading'),
   };
+
+  // In landscape it follows the tiles, so that their warnings are in view without scrolling.
+  const helicopterCard = (
+    <HelicopterCard helicopter={helicopter} onPress={() => navigation.navigate('Helicopters')} />
+  );
 
   return (
     <Screen>
@@ -90,10 +97,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           />
         ) : (
           <>
-            <HelicopterCard
-              helicopter={helicopter}
-              onPress={() => navigation.navigate('Helicopters')}
-            />
+            {!isPhoneLandscape && helicopterCard}
             {evaluation && (
               <>
                 <ActiveFlightHeading evaluation={evaluation} />
@@ -113,6 +117,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
                 <FlightTiles evaluation={null} onOpen={openNewFlight} />
               </>
             )}
+            {isPhoneLandscape && helicopterCard}
             <RowGroup>
               <LinkRow
                 icon="format-list-bulleted"
