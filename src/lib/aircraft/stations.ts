@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import type { Helicopter } from '../records/helicopter';
 import { getHookLimitKg } from './configurationLimits';
 import weightBalanceData from './data/weightBalance.json';
@@ -51,7 +52,7 @@ function createStation(position: typeof pilot, maxWeightKg: number | null): Stat
 }
 
 /** Returns the pilot's seat, passenger seats, holds, floor areas and custom stations, in that order. */
-export function getStations(helicopter: Helicopter): Station[] {
+export const getStations = memoizeOne((helicopter: Helicopter): readonly Station[] => {
   return [
     PILOT_STATION,
     ...frontSeats[helicopter.frontSeatLayout].map(seat => createStation(seat, null)),
@@ -61,7 +62,7 @@ export function getStations(helicopter: Helicopter): Station[] {
       createStation({ stationId: id, label, armLongM, armLatM }, maxWeightKg),
     ),
   ];
-}
+});
 
 export interface CargoHook {
   armLongM: number;

@@ -38,6 +38,19 @@ export function getDensityAltitudeFt(conditions: Conditions): number {
   return ISA_ZERO_KELVIN_ALTITUDE_FT * (1 - isaTemperatureRatio);
 }
 
+/** Returns the pressure altitude at which the ISA temperature is temperatureC. */
+export function getIsaAltitudeFt(temperatureC: number): number {
+  return (ISA_SEA_LEVEL_TEMPERATURE_C - temperatureC) / ISA_LAPSE_RATE_C_PER_FT;
+}
+
+/** The inverse of getDensityAltitudeFt at a fixed oatC. */
+export function getPressureAltitudeAtDensityFt(densityAltitudeFt: number, oatC: number): number {
+  const temperatureRatio =
+    (oatC + ZERO_CELSIUS_K) / (getIsaTemperatureC(densityAltitudeFt) + ZERO_CELSIUS_K);
+  const pressureRatio = getPressureRatio(densityAltitudeFt) * temperatureRatio;
+  return ISA_ZERO_KELVIN_ALTITUDE_FT * (1 - pressureRatio ** (1 / PRESSURE_EXPONENT));
+}
+
 export function getPressureAltitudeFt({
   elevationFt,
   qnhHpa,

@@ -1,5 +1,6 @@
 import { bisectRight } from 'd3-array';
 import type { PerformanceTable } from '../aircraft/performanceTables';
+import { isBelow } from '../units/rounding';
 
 /** Where an input lies between the two neighbouring nodes of an axis. */
 export interface AxisInterval {
@@ -37,7 +38,8 @@ function getNode(nodes: (number | null)[] | undefined, index: number): number {
 }
 
 /** Returns the first and last node of the table's row axis. */
-export function getRowAxisRange({ axes: [rowAxis = []] }: PerformanceTable) {
+export function getRowAxisRange(table: PerformanceTable) {
+  const rowAxis = table.axes[0] ?? [];
   return { min: getNode(rowAxis, 0), max: getNode(rowAxis, rowAxis.length - 1) };
 }
 
@@ -71,4 +73,31 @@ export function interpolateTable(
   const upperRow = interpolateRow(table.values[rowInterval.lowerIndex + 1], columnInterval);
   const value = lowerRow.value + (upperRow.value - lowerRow.value) * rowInterval.fraction;
   return { table, rowInterval, columnInterval, lowerRow, upperRow, value };
+}
+
+/**
+ * The inverse of interpolateTable, for values that fall along the row axis: returns the greatest row
+ * input whose value is at least minValue. It searches the column of upperBound, and minValue must lie
+ * between the first row's value and upperBound.value.
+ */
+export function findRowInput(upperBound: TableLookup, minValue: number): number {
+  const { table, rowInterval, columnInterval } = upperBound;
+  const getRowValue = (rowIndex: number) =>
+    interpolateRow(table.values[rowIndex], columnInterval).value;
+
+  // Bisection. Invariant: the value is at least minValue at lowerIndex and below it at upperIndex.
+  let lowerIndex = 0;
+  let upperIndex = rowInterval.lowerIndex + 1;
+  while (upperIndex - lowerIndex > 1) {
+    const middleIndex = Math.floor((lowerIndex + upperIndex) / 2);
+    if (isBelow(getRowValue(middleIndex), minValue)) {
+      upperIndex = middleIndex;
+    } else {
+      lowerIndex = middleIndex;
+    }
+  }
+  const lowerNode = getNode(table.axes[0], lowerIndex);
+  const lowerValue = getRowValue(lowerIndex);
+  const fraction = (lowerValue - minValue) / (lowerValue - getRowValue(upperIndex));
+  return lowerNode + (getNode(table.axes[0], upperIndex) - lowerNode) * fraction;
 }

@@ -1,9 +1,9 @@
 import { PERFORMANCE_TABLES } from '../aircraft/performanceTables';
 import type { AirIntake } from '../records/helicopter';
-import { isAbove } from '../units/rounding';
-import { getRowAxisRange } from './interpolateTable';
+import { isAbove, roundToStep } from '../units/rounding';
+import { findRowInput, interpolateTable } from './interpolateTable';
 import { getOgeChartWeight } from './ogeChartWeight';
-import type { ChartReading } from './readChart';
+import { getMaxChartAltitudeFt, type ChartReading } from './readChart';
 
 const CEILING_STEP_FT = 10;
 
@@ -21,27 +21,21 @@ export type CeilingReading = ChartReading | { kind: 'noHover' };
  * oatC is at least weightKg. It is a lowerBound when the chart ends first.
  */
 export function findOgeCeiling({ airIntake, oatC, weightKg }: CeilingQuery): CeilingReading {
-  const readStep = (stepIndex: number) =>
-    getOgeChartWeight({ airIntake, oatC, pressureAltitudeFt: stepIndex * CEILING_STEP_FT });
-  const canHover = (reading: ChartReading) =>
-    reading.kind !== 'outOfChart' && !isAbove(weightKg, reading.value);
-
-  const seaLevelReading = readStep(0);
-  if (!canHover(seaLevelReading)) {
-    return seaLevelReading.kind === 'outOfChart' ? seaLevelReading : { kind: 'noHover' };
+  const seaLevelReading = getOgeChartWeight({ airIntake, oatC, pressureAltitudeFt: 0 });
+  if (seaLevelReading.kind === 'outOfChart') {
+    return seaLevelReading;
   }
-
-  // Invariant: canHover is true at lowerIndex and false at upperIndex.
-  let lowerIndex = 0;
-  let upperIndex = getRowAxisRange(PERFORMANCE_TABLES[airIntake].oge).max / CEILING_STEP_FT + 1;
-  while (upperIndex - lowerIndex > 1) {
-    const middleIndex = Math.floor((lowerIndex + upperIndex) / 2);
-    if (canHover(readStep(middleIndex))) {
-      lowerIndex = middleIndex;
-    } else {
-      upperIndex = middleIndex;
-    }
+  if (isAbove(weightKg, seaLevelReading.value)) {
+    return { kind: 'noHover' };
   }
-  const hasChartEnded = readStep(upperIndex).kind === 'outOfChart';
-  return { kind: hasChartEnded ? 'lowerBound' : 'value', value: lowerIndex * CEILING_STEP_FT };
+  const table = PERFORMANCE_TABLES[airIntake].oge;
+  const chartEndFt = roundToStep(getMaxChartAltitudeFt(table, oatC), CEILING_STEP_FT, 'down');
+  const chartEndLookup = interpolateTable(table, chartEndFt, oatC);
+  if (!isAbove(weightKg, chartEndLookup.value)) {
+    return { kind: 'lowerBound', value: chartEndFt };
+  }
+  return {
+    kind: 'value',
+    value: roundToStep(findRowInput(chartEndLookup, weightKg), CEILING_STEP_FT, 'down'),
+  };
 }

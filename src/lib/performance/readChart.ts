@@ -1,7 +1,13 @@
 import { CHART_RANGE, type PerformanceTable } from '../aircraft/performanceTables';
 import type { AirIntake } from '../records/helicopter';
 import { isAbove, isBelow } from '../units/rounding';
-import { getDensityAltitudeFt, getIsaTemperatureC, type Conditions } from './atmosphere';
+import {
+  getDensityAltitudeFt,
+  getIsaAltitudeFt,
+  getIsaTemperatureC,
+  getPressureAltitudeAtDensityFt,
+  type Conditions,
+} from './atmosphere';
 import { getRowAxisRange, interpolateTable, type TableLookup } from './interpolateTable';
 import { createOutOfChart, type OutOfChart, type OutOfChartReason } from './outOfChart';
 
@@ -35,6 +41,15 @@ export function getChartConditions({ pressureAltitudeFt, oatC }: Conditions): Co
 
 function getMaxChartOatC(pressureAltitudeFt: number): number {
   return getIsaTemperatureC(Math.max(0, pressureAltitudeFt)) + CHART_RANGE.maxIsaDeviationC;
+}
+
+/** Returns the highest pressure altitude that is inside the chart at oatC. */
+export function getMaxChartAltitudeFt(table: PerformanceTable, oatC: number): number {
+  return Math.min(
+    getRowAxisRange(table).max,
+    getIsaAltitudeFt(oatC - CHART_RANGE.maxIsaDeviationC),
+    getPressureAltitudeAtDensityFt(CHART_RANGE.maxDensityAltitudeFt, oatC),
+  );
 }
 
 function findOutOfChartReason(

@@ -35,13 +35,15 @@ function createRemovedStation(load: StationLoad): LoadedStation {
 
 /** Returns every station of the helicopter, empty or not, then the flight's removed stations. */
 export function getLoadedStations(helicopter: Helicopter, flight: Flight): LoadedStation[] {
-  const unmatchedLoads = new Map(flight.stations.map(load => [load.stationId, load]));
+  const unmatchedLoads = new Map<string, StationLoad>();
+  flight.stations.forEach(load => unmatchedLoads.set(load.stationId, load));
   const loadedStations = getStations(helicopter).map(station => {
     const load = unmatchedLoads.get(station.stationId);
     unmatchedLoads.delete(station.stationId);
     return applyLoad(station, load);
   });
-  return loadedStations.concat(Array.from(unmatchedLoads.values(), createRemovedStation));
+  unmatchedLoads.forEach(load => loadedStations.push(createRemovedStation(load)));
+  return loadedStations;
 }
 
 /** Returns the flight's loads with the arms in force, which they keep if a station is deleted. */
