@@ -41,3 +41,8 @@ export function getField(page, label) {
 export function openTile(page, screenName) {
   return getButton(page, new RegExp(`^${screenName},`)).click();
 }
+
+/** react-native-web selects a field's text in a timer after the focus. A script can type before it. */
+export function waitForSelection(field) {
+  return field.evaluate(() => new Promise(resolve => setTimeout(resolve)));
+}

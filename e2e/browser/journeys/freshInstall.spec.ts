@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, getField, openPreview, test } from '../../support/preview';
+import { getButton, getField, openPreview, test, waitForSelection } from '../../support/preview';
 
 const TOUR_SEATS = ['Front passenger', 'Rear right', 'Rear inner right', 'Rear left'];
 
@@ -7,6 +7,7 @@ const TOUR_SEATS = ['Front passenger', 'Rear right', 'Rear inner right', 'Rear l
 async function typeValues(root, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
     await getField(root, label).clear();
+    await waitForSelection(getField(root, label));
     await getField(root, label).pressSequentially(String(value));
     await getField(root, label).blur();
   }
