@@ -15,8 +15,8 @@ captureState('launch-records-unreadable', async page => {
 });
 
 captureState('launch-unexpected-error', async page => {
-  // Home formats numbers as it renders, and React logs the error that this causes.
-  await page.addInitScript('delete Number.prototype.toFixed');
+  // Home rounds numbers as it renders, and React logs the error that this causes.
+  await page.addInitScript('delete Math.sign');
   page.removeAllListeners('console');
   await openPreview(page, buildSampleFleet(1));
   await getButton(page, 'Restart').waitFor();

@@ -13,7 +13,8 @@ export function findLayoutDefects() {
       return Math.min(width, height) < MIN_TARGET_SIZE;
     },
   );
-  const clippedTexts = findVisible('[dir=auto]').filter(
+  // A text field scrolls, but a number field must show all of its digits.
+  const clippedTexts = findVisible('[dir=auto]:not(input), input[inputmode=decimal]').filter(
     element =>
       getComputedStyle(element).textOverflow !== 'ellipsis' &&
       element.scrollWidth > element.clientWidth + 1,

@@ -1,11 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { describeFurtherNotices, type LimitSummary } from '../../lib/flight/limitSummary';
+import { useColors } from '../../lib/theme/ColorsContext';
 import { formatCount } from '../../lib/units/format';
 import type { ButtonProps } from '../Button';
 import { Dialog } from '../dialogs/Dialog';
 import { useLayoutClass } from '../layout/useLayoutClass';
 import { Touchable } from '../Touchable';
 import { NoticeList } from './NoticeList';
+import { STATUS_APPEARANCES } from './statusAppearance';
 import { StatusBanner } from './StatusBanner';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -23,9 +26,10 @@ export function LimitSummaryBanner({
   summary: { headline, notices },
   actions = [],
 }: LimitSummaryBannerProps) {
+  const colors = useColors();
   const [isListOpen, setIsListOpen] = useState(false);
   const { isNarrow, isLargeText } = useLayoutClass();
-  const secondLine = headline.status === 'exceeded' ? undefined : notices[0];
+  const secondLine = notices[0]?.status === headline.status ? undefined : notices[0];
   const closeList = () => setIsListOpen(false);
 
   useAnnouncement(secondLine ? `${headline.message}. ${secondLine.message}` : headline.message);
@@ -36,6 +40,10 @@ export function LimitSummaryBanner({
         testID="limit-summary"
         accessibilityHint="Lists every warning and caution"
         onPress={() => setIsListOpen(true)}
+        style={[
+          styles.banner,
+          { backgroundColor: colors[STATUS_APPEARANCES[headline.status].fill] },
+        ]}
       >
         <StatusBanner {...headline} size={isNarrow || isLargeText ? 'compact' : 'regular'} />
         {secondLine && (
@@ -72,3 +80,5 @@ export function LimitSummaryBanner({
     </>
   );
 }
+
+const styles = StyleSheet.create({ banner: { justifyContent: 'center' } });

@@ -69,7 +69,7 @@ export function summarizeLimits(evaluation: FlightEvaluation): LimitSummary {
   }
   if (evaluation.flight.hookLoadKg > 0 && !evaluation.flight.hasConfirmedConditions) {
     return {
-      headline: { status: 'unknown', message: 'CG in limits; hook load not yet checked' },
+      headline: { status: 'unknown', message: 'Confirm the conditions for the hook load' },
       notices,
     };
   }
