@@ -15,10 +15,12 @@ captureState('launch-records-unreadable', async page => {
 });
 
 captureState('launch-unexpected-error', async page => {
-  // Home rounds numbers as it renders, and React logs the error that this causes.
-  await page.addInitScript('delete Math.sign');
-  page.removeAllListeners('console');
   await openPreview(page, buildSampleFleet(1));
+  await getButton(page, 'Settings').waitFor();
+  // Home rounds numbers when a resize renders it, and React logs the error that this causes.
+  page.removeAllListeners('console');
+  await page.evaluate('delete Math.sign');
+  await page.setViewportSize({ width: 400, height: 800 });
   await getButton(page, 'Restart').waitFor();
 });
 
