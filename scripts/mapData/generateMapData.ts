@@ -2,7 +2,7 @@
 import { mkdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildGeometryLevels } from './buildGeometryLevels';
-import { buildPlaceLevels } from './buildPlaceLevels';
+import { buildLandmarkLevels } from './buildLandmarkLevels';
 
 const OUTPUT_DIRECTORY = 'assets/map';
 
@@ -16,7 +16,7 @@ function writeLevels(fileName: string, levels: object[]): void {
 async function generateMapData(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeLevels('geometry.json', buildGeometryLevels());
-  writeLevels('places.json', await buildPlaceLevels());
+  writeLevels('landmarks.json', await buildLandmarkLevels());
 }
 
 generateMapData();

@@ -1,9 +1,7 @@
 import { compact } from 'es-toolkit';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '../lib/theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { RowLabel } from './RowLabel';
+import { ROW_STYLE, RowLabel } from './RowLabel';
 import { Touchable } from './Touchable';
 
 interface LinkRowProps {
@@ -20,7 +18,7 @@ export function LinkRow({ label, onPress, icon, caption, valueText }: LinkRowPro
     <Touchable
       aria-label={compact([label, caption, valueText]).join(', ')}
       onPress={() => onPress()}
-      style={styles.row}
+      style={ROW_STYLE}
     >
       {icon && <Icon name={icon} color="primary" />}
       <RowLabel label={label} caption={caption} />
@@ -29,13 +27,3 @@ export function LinkRow({ label, onPress, icon, caption, valueText }: LinkRowPro
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 52,
-    paddingVertical: SPACING.sm,
-  },
-});

@@ -31,8 +31,11 @@ export function MessageProvider({ children }: PropsWithChildren) {
       {children}
       {message && (
         <View
-          pointerEvents="none"
-          style={[StyleSheet.absoluteFill, { bottom: keyboardHeight || BOTTOM_OFFSET }]}
+          style={[
+            StyleSheet.absoluteFill,
+            styles.overlay,
+            { bottom: keyboardHeight || BOTTOM_OFFSET },
+          ]}
         >
           <Snackbar
             key={message.id}
@@ -51,6 +54,7 @@ export function MessageProvider({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'none' },
   wrapper: { maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
   snackbar: { borderRadius: RADIUS.button, marginHorizontal: SPACING.lg },
 });

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { SPACING } from '../../lib/theme/metrics';
-import { RowLabel } from '../RowLabel';
+import { ROW_STYLE, RowLabel } from '../RowLabel';
 import { Touchable } from '../Touchable';
 
 interface SwitchRowProps {
@@ -20,7 +19,7 @@ export function SwitchRow({ label, caption, value, onChange }: SwitchRowProps) {
       accessibilityHint={caption}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={ROW_STYLE}
     >
       <RowLabel label={label} caption={caption} />
       <View aria-hidden style={styles.indicator}>
@@ -31,12 +30,5 @@ export function SwitchRow({ label, caption, value, onChange }: SwitchRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 52,
-    paddingVertical: SPACING.sm,
-  },
   indicator: { pointerEvents: 'none' },
 });

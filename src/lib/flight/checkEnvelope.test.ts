@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
+import { FORWARD_CG_FLIGHT, FORWARD_CG_HELICOPTER } from '../../../dev/samples/forwardCgExample';
 import { evaluateCase, MANUAL_LOADING, SWING_HOOK } from '../../../dev/testing/evaluateCase';
 import { addFuel } from '../weightBalance/loadProfile';
 import { evaluateLoadState, getCgExcess } from '../weightBalance/loadState';
@@ -8,15 +9,8 @@ const getFindings = options => evaluateCase(options).loadingFindings;
 
 describe('a cabin of six, 1,820 kg and 5,731.6 kg·m without fuel', () => {
   const fullCabin = {
-    helicopter: { basicEmptyWeightKg: 1300, basicEmptyArmLongM: 3.53 },
-    loadsKg: {
-      pilot: 90,
-      frontLeft: 90,
-      rearRight: 85,
-      rearInnerRight: 85,
-      rearInnerLeft: 85,
-      rearLeft: 85,
-    },
+    helicopter: FORWARD_CG_HELICOPTER,
+    stations: FORWARD_CG_FLIGHT.stations,
     fuelTakeoffKg: 420,
   };
 

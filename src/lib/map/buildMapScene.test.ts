@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import geometryLevels from '../../../assets/map/geometry.json';
-import placeLevels from '../../../assets/map/places.json';
+import landmarkLevels from '../../../assets/map/landmarks.json';
 import { buildMapScene } from './buildMapScene';
 import { projectToScreen } from './projection';
 import { hasOverlap } from './screenGeometry';
 import { clampViewport } from './viewport';
 
 const size = { width: 390, height: 460 };
-const mapData = { geometryLevels, placeLevels };
+const mapData = { geometryLevels, landmarkLevels };
 
 function buildSceneAt(latitudeDeg, longitudeDeg, zoom, options = {}) {
   const viewport = clampViewport({ size, viewport: { latitudeDeg, longitudeDeg, zoom } });
@@ -91,13 +91,13 @@ test.each([
   ['VNLK', 'airstrip', 27.69, 86.73, 9],
   ['3U2', 'airstrip', 44.91, -115.49, 10],
   ['Pheriche', 'heliport', 27.89, 86.82, 11],
-])('shows %s as a place of kind %s', (name, kind, latitudeDeg, longitudeDeg, zoom) => {
+])('shows %s as a landmark of kind %s', (name, kind, latitudeDeg, longitudeDeg, zoom) => {
   const { towns, airfields } = buildSceneAt(latitudeDeg, longitudeDeg, zoom);
 
   expect([...towns, ...airfields]).toContainEqual(expect.objectContaining({ name, kind }));
 });
 
-test('leaves out places in the overscan, whose labels the view would cut', () => {
+test('leaves out landmarks in the overscan, whose labels the view would cut', () => {
   const { towns } = buildSceneAt(47, 8, 8, { overscanPt: 100 });
 
   expect(towns.some(town => town.x < 0)).toBe(false);
@@ -117,7 +117,7 @@ test('overlaps no label with another or with a reserved rectangle', () => {
         reservedRectangles,
       });
 
-      const labels = [...towns, ...airfields].map(place => place.labelBounds);
+      const labels = [...towns, ...airfields].map(landmark => landmark.labelBounds);
       const overlapping = labels.filter(label =>
         [...labels, ...reservedRectangles].some(
           other => other !== label && hasOverlap(label, other),

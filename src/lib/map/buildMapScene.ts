@@ -1,13 +1,13 @@
 import { partition, sumBy } from 'es-toolkit';
 import { buildBaseMap, type BaseMap } from './buildBaseMap';
 import { buildGraticulePath } from './buildGraticulePath';
-import { layOutLabels, type LabeledPlace } from './layOutLabels';
+import { buildSymbolPath } from './landmarkSymbols';
+import { layOutLabels, type LabeledLandmark } from './layOutLabels';
 import type { MapData } from './mapData';
-import { buildSymbolPath } from './placeSymbols';
 import { getWorldFrame, type MapView } from './projection';
 import { ROUTE_SAMPLE_SPACING_PT, type ScreenRoute } from './projectRoute';
 import { createSquare, getDrawingBounds, type Rectangle } from './screenGeometry';
-import { selectPlaces } from './selectPlaces';
+import { selectLandmarks } from './selectLandmarks';
 
 /** The E6B's overscan. It is small because Android draws each SVG into a bitmap of its full size. */
 export const OVERSCAN_PT = 64;
@@ -21,7 +21,7 @@ export interface MapSceneInput {
   view: MapView;
   /** How far to draw land and the graticule beyond each side of the view, for a pan to reveal. */
   overscanPt?: number;
-  /** Areas to keep free of places: buttons, the scale bar, route markers and their labels. */
+  /** Areas to keep free of landmarks: buttons, the scale bar, route markers and their labels. */
   reservedRectangles?: Rectangle[];
   /** A line that labels must not cross. */
   route?: ScreenRoute;
@@ -34,8 +34,8 @@ export interface MapScene {
   bounds: Rectangle;
   baseMap: BaseMap;
   graticulePath: string;
-  towns: LabeledPlace[];
-  airfields: LabeledPlace[];
+  towns: LabeledLandmark[];
+  airfields: LabeledLandmark[];
   /** To be filled. */
   townSymbolPath: string;
   /** To be stroked. */
@@ -68,15 +68,15 @@ export function buildMapScene({
   const { viewport, size } = view;
   const frame = getWorldFrame(view);
   const bounds = getDrawingBounds(size, overscanPt);
-  const places = mapData.placeLevels
+  const landmarks = mapData.landmarkLevels
     .filter(level => level.minZoom <= viewport.zoom)
-    .flatMap(level => selectPlaces(level, frame, { x: 0, y: 0, ...size }));
+    .flatMap(level => selectLandmarks(level, frame, { x: 0, y: 0, ...size }));
   const routeRectangles = (route?.samples ?? []).map(sample =>
     createSquare(sample, ROUTE_SAMPLE_SPACING_PT / 2),
   );
   const [towns, airfields] = partition(
-    layOutLabels({ places, size, reservedRectangles, routeRectangles }),
-    place => place.kind === 'town',
+    layOutLabels({ landmarks, size, reservedRectangles, routeRectangles }),
+    landmark => landmark.kind === 'town',
   );
 
   return {

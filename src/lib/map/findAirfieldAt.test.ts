@@ -1,5 +1,5 @@
 import geometryLevels from '../../../assets/map/geometry.json';
-import placeLevels from '../../../assets/map/places.json';
+import landmarkLevels from '../../../assets/map/landmarks.json';
 import { buildMapScene } from './buildMapScene';
 import { findAirfieldAt } from './findAirfieldAt';
 
@@ -19,7 +19,7 @@ const scene = {
 };
 
 test('returns the identifier and position of the airfield, not those of the tap', () => {
-  const sionScene = buildMapScene({ mapData: { geometryLevels, placeLevels }, view });
+  const sionScene = buildMapScene({ mapData: { geometryLevels, landmarkLevels }, view });
 
   expect(findAirfieldAt(sionScene, { x: 192, y: 210 })).toEqual({
     name: 'LSGS',

@@ -15,8 +15,10 @@ export interface Airfield extends Coordinates {
 
 /** Returns the drawn airfield whose label contains point, else the nearest symbol within reach. */
 export function findAirfieldAt({ airfields, view }: MapScene, point: Point): Airfield | null {
-  const labelHit = airfields.find(place => hasOverlap(place.labelBounds, createSquare(point, 0)));
-  const symbolHits = airfields.filter(place => getDistancePt(place, point) <= HIT_RADIUS_PT);
-  const hit = labelHit ?? minBy(symbolHits, place => getDistancePt(place, point));
+  const labelHit = airfields.find(landmark =>
+    hasOverlap(landmark.labelBounds, createSquare(point, 0)),
+  );
+  const symbolHits = airfields.filter(landmark => getDistancePt(landmark, point) <= HIT_RADIUS_PT);
+  const hit = labelHit ?? minBy(symbolHits, landmark => getDistancePt(landmark, point));
   return hit ? { name: hit.name, ...unprojectFromScreen(view, hit) } : null;
 }

@@ -4,7 +4,7 @@ const sion = { kind: 'town', name: 'Sion', x: 100, y: 100 };
 
 const layOutLabelsWith = overrides =>
   layOutLabels({
-    places: [sion],
+    landmarks: [sion],
     size: { width: 300, height: 300 },
     reservedRectangles: [],
     routeRectangles: [],
@@ -21,7 +21,7 @@ test.each([
   ['the route', { routeRectangles: [{ x: 110, y: 96, width: 8, height: 8 }] }],
   [
     'a less important symbol',
-    { places: [sion, { kind: 'airport', name: 'LSGS', x: 120, y: 100 }] },
+    { landmarks: [sion, { kind: 'airport', name: 'LSGS', x: 120, y: 100 }] },
   ],
 ])('moves a label to the left to avoid %s', (_name, overrides) => {
   const [{ labelBounds }] = layOutLabelsWith(overrides);
@@ -33,25 +33,25 @@ test('keeps the more important of two overlapping airfields', () => {
   const airport = { kind: 'airport', name: 'LSGS', x: 100, y: 100 };
   const heliport = { kind: 'heliport', name: 'Hospital', x: 104, y: 100 };
 
-  expect(layOutLabelsWith({ places: [airport, heliport] })).toMatchObject([airport]);
+  expect(layOutLabelsWith({ landmarks: [airport, heliport] })).toMatchObject([airport]);
 });
 
 test('labels a town without its dot when an airfield covers it', () => {
   const airport = { kind: 'airport', name: 'LSGS', x: 102, y: 100 };
 
-  expect(layOutLabelsWith({ places: [sion, airport] })).toMatchObject([
+  expect(layOutLabelsWith({ landmarks: [sion, airport] })).toMatchObject([
     { name: 'Sion', hasSymbol: false },
     { name: 'LSGS', hasSymbol: true },
   ]);
 });
 
-test('omits a place under a reserved rectangle', () => {
+test('omits a landmark under a reserved rectangle', () => {
   expect(layOutLabelsWith({ reservedRectangles: [{ x: 99, y: 99, width: 2, height: 2 }] })).toEqual(
     [],
   );
 });
 
-test('keeps a place that the route passes through', () => {
+test('keeps a landmark that the route passes through', () => {
   expect(
     layOutLabelsWith({ routeRectangles: [{ x: 96, y: 0, width: 8, height: 300 }] }),
   ).toHaveLength(1);

@@ -3,19 +3,19 @@ import { estimateTextWidthPt } from '../charts/estimateTextWidth';
 import type { Point, Size } from '../charts/geometry';
 import { TEXT_PRESETS } from '../theme/typography';
 import { CollisionIndex } from './CollisionIndex';
-import { SYMBOL_RADIUS_PT } from './placeSymbols';
+import { SYMBOL_RADIUS_PT } from './landmarkSymbols';
 import { createSquare, isInsideView, type Rectangle } from './screenGeometry';
-import type { Place } from './selectPlaces';
+import type { Landmark } from './selectLandmarks';
 
 const { fontSize: FONT_SIZE_PT, lineHeight: LINE_HEIGHT_PT } = TEXT_PRESETS.tick;
 const BASELINE_OFFSET_PT = 11;
 const LABEL_PADDING_PT = 2;
 /** The distances to try between a symbol and its label. */
 const GAPS_PT = [0.5];
-/** Wider gaps clear a route or another symbol that lies on the place. */
+/** Wider gaps clear a route or another symbol that lies on the landmark. */
 const OBSTRUCTED_GAPS_PT = [0.5, 5, 11];
 
-export interface LabeledPlace extends Place {
+export interface LabeledLandmark extends Landmark {
   /** False for a town whose dot would overlap an airfield's symbol. */
   hasSymbol: boolean;
   /** The start of the text's baseline. */
@@ -25,7 +25,7 @@ export interface LabeledPlace extends Place {
 
 interface LabelLayoutInput {
   /** Most important first. */
-  places: Place[];
+  landmarks: Landmark[];
   size: Size;
   /** Kept free of symbols and labels. */
   reservedRectangles: Rectangle[];
@@ -34,7 +34,7 @@ interface LabelLayoutInput {
 }
 
 /** Returns the label positions in order of preference: right, left, above, below. */
-function listLabelBounds({ x, y, kind, name }: Place, gapPt: number): Rectangle[] {
+function listLabelBounds({ x, y, kind, name }: Landmark, gapPt: number): Rectangle[] {
   const width = estimateTextWidthPt(name, FONT_SIZE_PT) + 2 * LABEL_PADDING_PT;
   const height = LINE_HEIGHT_PT;
   const offset = SYMBOL_RADIUS_PT[kind] + gapPt;
@@ -46,46 +46,48 @@ function listLabelBounds({ x, y, kind, name }: Place, gapPt: number): Rectangle[
   ];
 }
 
-function getSymbolBounds(place: Place): Rectangle {
-  return createSquare(place, SYMBOL_RADIUS_PT[place.kind]);
+function getSymbolBounds(landmark: Landmark): Rectangle {
+  return createSquare(landmark, SYMBOL_RADIUS_PT[landmark.kind]);
 }
 
-/** Adds the symbols that fit to occupied, airfields before towns, and returns their places. */
-function reserveSymbols(places: Place[], occupied: CollisionIndex): Set<Place> {
-  const [towns, airfields] = partition(places, place => place.kind === 'town');
-  const placesWithSymbol = new Set<Place>();
-  for (const place of [...airfields, ...towns]) {
-    const symbolBounds = getSymbolBounds(place);
+/** Adds the symbols that fit to occupied, airfields before towns, and returns their landmarks. */
+function reserveSymbols(landmarks: Landmark[], occupied: CollisionIndex): Set<Landmark> {
+  const [towns, airfields] = partition(landmarks, landmark => landmark.kind === 'town');
+  const landmarksWithSymbol = new Set<Landmark>();
+  for (const landmark of [...airfields, ...towns]) {
+    const symbolBounds = getSymbolBounds(landmark);
     if (!occupied.hasCollision(symbolBounds)) {
       occupied.addRectangle(symbolBounds);
-      placesWithSymbol.add(place);
+      landmarksWithSymbol.add(landmark);
     }
   }
-  return placesWithSymbol;
+  return landmarksWithSymbol;
 }
 
-/** Returns the places for which there is room, each with a label that overlaps nothing. */
+/** Returns the landmarks for which there is room, each with a label that overlaps nothing. */
 export function layOutLabels({
-  places,
+  landmarks,
   size,
   reservedRectangles,
   routeRectangles,
-}: LabelLayoutInput): LabeledPlace[] {
+}: LabelLayoutInput): LabeledLandmark[] {
   const route = new CollisionIndex(routeRectangles);
   const occupied = new CollisionIndex(reservedRectangles);
-  const uncoveredPlaces = places.filter(place => !occupied.hasCollision(getSymbolBounds(place)));
+  const uncoveredLandmarks = landmarks.filter(
+    landmark => !occupied.hasCollision(getSymbolBounds(landmark)),
+  );
   // Symbols go first because a label has other positions to try and a symbol has none.
-  const placesWithSymbol = reserveSymbols(uncoveredPlaces, occupied);
+  const landmarksWithSymbol = reserveSymbols(uncoveredLandmarks, occupied);
 
-  const labeledPlaces: LabeledPlace[] = [];
-  for (const place of uncoveredPlaces) {
-    const hasSymbol = placesWithSymbol.has(place);
-    if (!hasSymbol && place.kind !== 'town') {
+  const labeledLandmarks: LabeledLandmark[] = [];
+  for (const landmark of uncoveredLandmarks) {
+    const hasSymbol = landmarksWithSymbol.has(landmark);
+    if (!hasSymbol && landmark.kind !== 'town') {
       continue;
     }
-    const isObstructed = !hasSymbol || route.hasCollision(getSymbolBounds(place));
+    const isObstructed = !hasSymbol || route.hasCollision(getSymbolBounds(landmark));
     const labelBounds = (isObstructed ? OBSTRUCTED_GAPS_PT : GAPS_PT)
-      .flatMap(gapPt => listLabelBounds(place, gapPt))
+      .flatMap(gapPt => listLabelBounds(landmark, gapPt))
       .find(
         bounds =>
           isInsideView(bounds, size) &&
@@ -98,8 +100,8 @@ export function layOutLabels({
         x: labelBounds.x + LABEL_PADDING_PT,
         y: labelBounds.y + BASELINE_OFFSET_PT,
       };
-      labeledPlaces.push({ ...place, hasSymbol, labelOrigin, labelBounds });
+      labeledLandmarks.push({ ...landmark, hasSymbol, labelOrigin, labelBounds });
     }
   }
-  return labeledPlaces;
+  return labeledLandmarks;
 }

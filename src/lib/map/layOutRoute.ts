@@ -102,7 +102,7 @@ export function layOutRoute({
   let leaderPath = '';
 
   /** Reserves and returns the centre beside anchor at which a label covers the least. */
-  function placeLabel(anchor: Point, size: Size): Point {
+  function positionLabel(anchor: Point, size: Size): Point {
     const [label] = positionLabels([{ text: '', anchor, size }], {
       fontSize: ROUTE_FONT_SIZE_PT,
       bounds: convertToBox({ x: 0, y: 0, ...view.size }),
@@ -118,28 +118,28 @@ export function layOutRoute({
   }
 
   /** Puts the heading label on the line if there is room, and beside it otherwise. */
-  function placeHeadingLabel(anchor: Point): Point {
+  function positionHeadingLabel(anchor: Point): Point {
     const bounds = createRectangle(anchor, HEADING_LABEL_SIZE);
     const isObstructed = occupiedRectangles.some(other => hasOverlap(bounds, other));
     if (isObstructed || !isInsideView(bounds, view.size)) {
-      return placeLabel(anchor, HEADING_LABEL_SIZE);
+      return positionLabel(anchor, HEADING_LABEL_SIZE);
     }
     occupiedRectangles.push(bounds);
     return anchor;
   }
 
-  const headingLabelCenter = line?.labelAnchor ? placeHeadingLabel(line.labelAnchor) : null;
+  const headingLabelCenter = line?.labelAnchor ? positionHeadingLabel(line.labelAnchor) : null;
   const markers = ends.map(end => {
     const width = estimateTextWidthPt(end.name, ROUTE_FONT_SIZE_PT) + 2 * NAME_PADDING_PT;
     const height = ROUTE_FONT_SIZE_PT + 2 * NAME_PADDING_PT;
-    return { ...end, nameCenter: placeLabel(end, { width, height }) };
+    return { ...end, nameCenter: positionLabel(end, { width, height }) };
   });
   const isDrawn = (end: LegEnd) => markers.some(marker => marker.end === end);
   const trackAnchor =
     line && isDrawn('from') && getDistancePt(line.from, line.to) >= MIN_TRACK_LABEL_LINE_PT
       ? line.samples.find(sample => getDistancePt(sample, line.from) >= TRACK_LABEL_OFFSET_PT)
       : undefined;
-  const trackLabelCenter = trackAnchor ? placeLabel(trackAnchor, TRACK_LABEL_SIZE) : null;
+  const trackLabelCenter = trackAnchor ? positionLabel(trackAnchor, TRACK_LABEL_SIZE) : null;
   const arrowheadPath = line && isDrawn('to') ? buildRouteArrowhead(line) : '';
 
   return {

@@ -28,21 +28,21 @@ export interface GeometryLevel {
   borders: TileContents;
 }
 
-export const PLACE_KINDS = ['town', 'airport', 'airstrip', 'heliport'] as const;
-export type PlaceKind = (typeof PLACE_KINDS)[number];
+export const LANDMARK_KINDS = ['town', 'airport', 'airstrip', 'heliport'] as const;
+export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
 
-/** Place positions are integers on a world of this size: steps of 4.8 m at the equator. */
-export const PLACE_WORLD_EXTENT = 2 ** 23;
-export const PLACE_POSITION_RADIX = 36;
-export const PLACE_FIELD_SEPARATOR = '|';
-export const PLACE_FIELD_COUNT = 4;
+/** Landmark positions are integers on a world of this size: steps of 4.8 m at the equator. */
+export const LANDMARK_WORLD_EXTENT = 2 ** 23;
+export const LANDMARK_POSITION_RADIX = 36;
+export const LANDMARK_FIELD_SEPARATOR = '|';
+export const LANDMARK_FIELD_COUNT = 4;
 
 /**
- * The places that appear at minZoom and stay at every higher zoom. A tile is a flat list of fields,
- * most important place first: x and y from its north-west corner, index in PLACE_KINDS, and name.
+ * The landmarks that appear at minZoom and stay at every higher zoom. A tile is a flat list of fields,
+ * most important landmark first: x and y from its north-west corner, index in LANDMARK_KINDS, and name.
  * Names are percent-encoded, since one non-ASCII character makes Hermes store a tile as UTF-16.
  */
-export interface PlaceLevel {
+export interface LandmarkLevel {
   minZoom: number;
   tileZoom: number;
   tiles: TileContents;
@@ -51,5 +51,5 @@ export interface PlaceLevel {
 /** Both lists are in ascending order of minZoom. */
 export interface MapData {
   geometryLevels: GeometryLevel[];
-  placeLevels: PlaceLevel[];
+  landmarkLevels: LandmarkLevel[];
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { G, Path, Rect, Text } from 'react-native-svg';
 import type { MapScene } from '../../../lib/map/buildMapScene';
-import type { LabeledPlace } from '../../../lib/map/layOutLabels';
+import type { LabeledLandmark } from '../../../lib/map/layOutLabels';
 import { useColors } from '../../../lib/theme/ColorsContext';
 import { TEXT_PRESETS } from '../../../lib/theme/typography';
 import { MapSvg } from './MapSvg';
@@ -11,15 +11,15 @@ const FAINT_LINE_OPACITY = 0.45;
 const HALO_WIDTH_PT = 2.5;
 const { fontFamily, fontSize } = TEXT_PRESETS.tick;
 
-function PlaceNames({ places }: { places: LabeledPlace[] }) {
-  return places.map(({ name, labelOrigin }, index) => (
+function LandmarkNames({ landmarks }: { landmarks: LabeledLandmark[] }) {
+  return landmarks.map(({ name, labelOrigin }, index) => (
     <Text key={index} {...labelOrigin} fontFamily={fontFamily} fontSize={fontSize}>
       {name}
     </Text>
   ));
 }
 
-/** Land, water, the graticule and places. */
+/** Land, water, the graticule and landmarks. */
 export const BaseMapSvg = memo(({ scene }: { scene: MapScene }) => {
   const colors = useColors();
   const { bounds, baseMap, towns, airfields } = scene;
@@ -56,13 +56,13 @@ export const BaseMapSvg = memo(({ scene }: { scene: MapScene }) => {
         strokeWidth={HALO_WIDTH_PT}
         strokeLinejoin="round"
       >
-        <PlaceNames places={[...towns, ...airfields]} />
+        <LandmarkNames landmarks={[...towns, ...airfields]} />
       </G>
       <G fill={colors.textSecondary}>
-        <PlaceNames places={towns} />
+        <LandmarkNames landmarks={towns} />
       </G>
       <G fill={colors.primary}>
-        <PlaceNames places={airfields} />
+        <LandmarkNames landmarks={airfields} />
       </G>
     </MapSvg>
   );

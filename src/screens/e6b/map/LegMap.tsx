@@ -44,7 +44,7 @@ export function LegMap({ pointEditor, results, target, onTargetChange, onPositio
   }
 
   /** Also fixes the viewport, so that the point stays under the finger if the panel resizes. */
-  function placePoint(end: LegEnd, point: LegPoint): void {
+  function setMapPoint(end: LegEnd, point: LegPoint): void {
     changePoints({ [end]: point });
     if (view) {
       changeViewport(view.viewport);
@@ -56,7 +56,7 @@ export function LegMap({ pointEditor, results, target, onTargetChange, onPositio
     if (isKeyboardOpen) {
       Keyboard.dismiss();
     } else if (point && nextEnd) {
-      placePoint(nextEnd, point);
+      setMapPoint(nextEnd, point);
     } else {
       showMessage('Drag a point to move it, or clear the leg to start again');
     }
@@ -73,7 +73,7 @@ export function LegMap({ pointEditor, results, target, onTargetChange, onPositio
           results={results}
           onViewportChange={changeViewport}
           onTap={handleTap}
-          onMarkerDrop={placePoint}
+          onMarkerDrop={setMapPoint}
         />
       ) : (
         <ActivityIndicator aria-label="Loading the map" color={colors.textSecondary} />

@@ -1,5 +1,5 @@
-import type { PlaceKind } from './mapData';
-import type { Place } from './selectPlaces';
+import type { LandmarkKind } from './mapData';
+import type { Landmark } from './selectLandmarks';
 
 /** Returns a circle around the current point, to which the path then returns. */
 function createCirclePath(radiusPt: number): string {
@@ -8,7 +8,7 @@ function createCirclePath(radiusPt: number): string {
 }
 
 /** Relative path data from the centre: a dot, a ring with four ticks, a ring, and a boxed H. */
-const SYMBOL_PATHS: Record<PlaceKind, string> = {
+const SYMBOL_PATHS: Record<LandmarkKind, string> = {
   town: createCirclePath(2.25),
   airport: `${createCirclePath(3.75)}m0-6v2m0 8v2m-6-6h2m8 0h2`,
   airstrip: createCirclePath(3.5),
@@ -16,16 +16,16 @@ const SYMBOL_PATHS: Record<PlaceKind, string> = {
 };
 
 /** Each symbol fits in a square of this radius, with a stroke of up to 1.5 pt. */
-export const SYMBOL_RADIUS_PT: Record<PlaceKind, number> = {
+export const SYMBOL_RADIUS_PT: Record<LandmarkKind, number> = {
   town: 2.5,
   airport: 6,
   airstrip: 4.25,
   heliport: 5.25,
 };
 
-/** Returns the symbols of all places as one SVG path. */
-export function buildSymbolPath(places: Place[]): string {
-  return places
+/** Returns the symbols of all landmarks as one SVG path. */
+export function buildSymbolPath(landmarks: Landmark[]): string {
+  return landmarks
     .map(({ x, y, kind }) => `M${x.toFixed(1)} ${y.toFixed(1)}${SYMBOL_PATHS[kind]}`)
     .join('');
 }
