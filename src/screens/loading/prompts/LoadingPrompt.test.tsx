@@ -8,6 +8,8 @@ import * as solver from '../../../lib/flight/solvers/findBalancedLoading';
 
 const findBalancedLoading = jest.spyOn(solver, 'findBalancedLoading');
 
+afterEach(() => act(async () => DeviceEventEmitter.emit('keyboardDidHide')));
+
 describe('with the landing CG too far forward', () => {
   beforeEach(() => openLoading(FORWARD_CG_FLIGHT, FORWARD_CG_HELICOPTER));
 
