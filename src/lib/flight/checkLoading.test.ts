@@ -71,14 +71,14 @@ describe('stations', () => {
     ).toEqual(['violation: Basket is 10 kg over its limit']);
   });
 
-  test('cautions about a load on a station that the helicopter has lost', () => {
+  test('reports a load on a station that the helicopter has lost', () => {
     const options = {
       helicopter: { rearSeatLayout: 'three' },
       stations: buildLoads({ pilot: 85, rearLeft: 70 }),
     };
 
     expect(listFindings(options)).toEqual([
-      'caution: Rear left holds 70 kg but is no longer on this helicopter',
+      'violation: Rear left holds 70 kg but is no longer on this helicopter',
     ]);
   });
 

@@ -37,7 +37,7 @@ function checkStations(stations: LoadedStation[], units: Units): Finding[] {
     }
     if (!station.isOnHelicopter && station.weightKg > 0) {
       const message = `${station.label} holds ${formatWeight(station.weightKg, units)} but is no longer on this helicopter`;
-      findings.push(createCaution('removedStation', message));
+      findings.push(createViolation('removedStation', message));
     }
   }
   return findings;

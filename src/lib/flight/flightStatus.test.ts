@@ -17,3 +17,10 @@ test('a load keeps the arm that it was last saved with when its station is delet
     evaluateFlight(buildHelicopter(), savedFlight).weightBalance.stations.at(-1).armLongM,
   ).toBe(5);
 });
+
+test('a flight with a load on a deleted station stays a draft', () => {
+  const pod = { id: 'pod', label: 'Pod', armLongM: 3.3, armLatM: 0, maxWeightKg: null };
+  const stations = buildLoads({ pilot: 85, pod: 80 }, buildHelicopter({ customStations: [pod] }));
+
+  expect(checkFlight(buildHelicopter(), buildFlight({ stations })).status).toBe('draft');
+});

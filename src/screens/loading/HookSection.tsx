@@ -28,7 +28,6 @@ export function HookSection(fieldLinks: LoadFieldLinks) {
     />
   ) : (
     <RemovedLoadNotice
-      status="exceeded"
       text="This helicopter has no cargo hook"
       loadLabel={LABEL}
       onClear={() => setHookLoad(0)}

@@ -1,18 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { StatusText, type StatusTextProps } from '../../components/status/StatusText';
+import { StatusText } from '../../components/status/StatusText';
 import { SPACING } from '../../lib/theme/metrics';
 
-interface RemovedLoadNoticeProps extends Pick<StatusTextProps, 'status' | 'text'> {
+interface RemovedLoadNoticeProps {
+  text: string;
   loadLabel: string;
   onClear: () => void;
 }
 
 /** Offers to clear a load whose station or hook the helicopter no longer has. */
-export function RemovedLoadNotice({ status, text, loadLabel, onClear }: RemovedLoadNoticeProps) {
+export function RemovedLoadNotice({ text, loadLabel, onClear }: RemovedLoadNoticeProps) {
   return (
     <View style={styles.row}>
-      <StatusText status={status} text={text} style={styles.text} />
+      <StatusText status="exceeded" text={text} style={styles.text} />
       <Button label="Clear" accessibilityLabel={`Clear ${loadLabel}`} onPress={onClear} />
     </View>
   );

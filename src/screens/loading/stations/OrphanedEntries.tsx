@@ -13,7 +13,6 @@ export function OrphanedEntries({ visibleFieldIds }: { visibleFieldIds: string[]
     .map(([fieldId, { label, text }]) => (
       <Card key={fieldId}>
         <RemovedLoadNotice
-          status="exceeded"
           text={`“${text}” was entered for ${label}, which is no longer on this helicopter`}
           loadLabel={label}
           onClear={() => editActiveFlight(store, {}, [fieldId])}

@@ -77,7 +77,6 @@ export const StationRow = memo((props: StationRowProps) => {
     )
   ) : (
     <RemovedLoadNotice
-      status="caution"
       text="No longer on this helicopter"
       loadLabel={station.label}
       onClear={clearLoad}
